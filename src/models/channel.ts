@@ -1,0 +1,39 @@
+/** `5.10` is major 5, minor 10, which is a different channel from `5.1`. */
+export interface ChannelNumber {
+  major: number;
+  /** 0 when the number has no minor part. */
+  minor: number;
+}
+
+export interface Channel {
+  uuid: string;
+  name: string;
+  number?: ChannelNumber;
+  /** Absolute http or https URL. */
+  iconUrl?: string;
+  tagUuids: string[];
+}
+
+export interface ChannelTag {
+  uuid: string;
+  name: string;
+}
+
+export function formatChannelNumber(number: ChannelNumber | undefined): string {
+  if (!number) {
+    return '';
+  }
+  return number.minor === 0 ? `${number.major}` : `${number.major}.${number.minor}`;
+}
+
+/** Orders by number. Unnumbered channels come last, and equal numbers are ordered by name. */
+export function compareChannels(first: Channel, second: Channel): number {
+  return compareNumbers(first.number, second.number) || first.name.localeCompare(second.name);
+}
+
+function compareNumbers(first?: ChannelNumber, second?: ChannelNumber): number {
+  if (first && second) {
+    return first.major - second.major || first.minor - second.minor;
+  }
+  return Number(!first) - Number(!second);
+}

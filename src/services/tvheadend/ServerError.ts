@@ -1,0 +1,20 @@
+import type { Failure, ServerFailureKind } from '@/models/failure';
+
+/** `message` is for developers and never contains a password or a ticket. */
+export class ServerError extends Error {
+  override readonly name = 'ServerError';
+
+  constructor(
+    readonly kind: ServerFailureKind,
+    message: string,
+    readonly httpStatus?: number,
+  ) {
+    super(message);
+  }
+}
+
+export function toFailure(error: unknown): Failure {
+  return error instanceof ServerError
+    ? { kind: error.kind, httpStatus: error.httpStatus }
+    : { kind: 'unexpected' };
+}
