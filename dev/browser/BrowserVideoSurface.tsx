@@ -1,0 +1,101 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+
+import type { VideoSurfaceProps } from '@/services/videoEngines/VideoEngine';
+
+import { attachStream } from './attachStream';
+
+/** Browsers do not expose the tracks of a stream, so this surface lists none. */
+export function BrowserVideoSurface({
+  ref,
+  source,
+  isPaused,
+  isFilling,
+  onEvent,
+}: VideoSurfaceProps): ReactElement {
+  const videoRef = useRef<HTMLVideoElement>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const emitEvent = useEffectEvent(onEvent);
+
+  useImperativeHandle(ref, () => ({
+    seekTo: positionSeconds => setPosition(videoRef.current, positionSeconds),
+    startPictureInPicture: async () => void (await videoRef.current?.requestPictureInPicture()),
+  }));
+
+  useEffect(() => {
+    const video = videoRef.current;
+    if (!video) {
+      return;
+    }
+    const controller = new AbortController();
+    const { signal } = controller;
+    for (const eventName of ['enterpictureinpicture', 'leavepictureinpicture']) {
+      const isActive = eventName === 'enterpictureinpicture';
+      const listener = (): void => emitEvent({ type: 'pictureInPictureChanged', isActive });
+      video.addEventListener(eventName, listener, { signal });
+    }
+    function reportFailure(cause: 'format' | 'connection'): void {
+      if (!signal.aborted) {
+        emitEvent({ type: 'failed', cause });
+      }
+    }
+    attachStream(video, source, signal, reportFailure).catch(() => reportFailure('connection'));
+    return () => controller.abort();
+  }, [source]);
+
+  useEffect(() => {
+    if (isPaused) {
+      videoRef.current?.pause();
+    } else if (isLoaded) {
+      // The promise rejects when the autoplay policy blocks playback, or the stream is released.
+      videoRef.current?.play().catch(() => emitEvent({ type: 'paused' }));
+    }
+  }, [isLoaded, isPaused]);
+
+  function handleLoadedMetadata(video: HTMLVideoElement): void {
+    if (source.startPositionSeconds > 0) {
+      setPosition(video, source.startPositionSeconds);
+    }
+    setIsLoaded(true);
+    const tracks = { audio: [], subtitles: [], hasVideo: video.videoWidth > 0 };
+    onEvent({ type: 'tracksChanged', tracks });
+  }
+
+  function handleTimeUpdate({ currentTime, duration }: HTMLVideoElement): void {
+    const durationSeconds = Number.isFinite(duration) ? duration : undefined;
+    onEvent({ type: 'progressed', positionSeconds: currentTime, durationSeconds });
+  }
+
+  function handleError({ error }: HTMLVideoElement): void {
+    const cause = error?.code === MediaError.MEDIA_ERR_NETWORK ? 'connection' : 'format';
+    onEvent({ type: 'failed', cause });
+  }
+
+  return (
+    <video
+      ref={videoRef}
+      playsInline
+      style={{ ...VIDEO_STYLE, objectFit: isFilling ? 'cover' : 'contain' }}
+      onLoadedMetadata={event => handleLoadedMetadata(event.currentTarget)}
+      onTimeUpdate={event => handleTimeUpdate(event.currentTarget)}
+      onError={event => handleError(event.currentTarget)}
+      onPlaying={() => onEvent({ type: 'playing' })}
+      onWaiting={() => onEvent({ type: 'buffering' })}
+      onEnded={() => onEvent({ type: 'ended' })}
+    />
+  );
+}
+
+function setPosition(video: HTMLVideoElement | null, positionSeconds: number): void {
+  if (video) {
+    video.currentTime = positionSeconds;
+  }
+}
+
+const VIDEO_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
