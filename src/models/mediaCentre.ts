@@ -1,0 +1,36 @@
+export interface MediaCentreAddress {
+  /** Lower-case host name or IP address. An IPv6 address includes its brackets. */
+  host: string;
+  port: number;
+}
+
+/** What a client needs to sign in. An empty `username` and `password` mean no authentication. */
+export interface MediaCentreLogin extends MediaCentreAddress {
+  username: string;
+  password: string;
+}
+
+/** A saved media centre. Its password is in the secret store, under `id`. */
+export interface MediaCentre extends MediaCentreAddress {
+  id: string;
+  name: string;
+  username: string;
+  hasPassword: boolean;
+}
+
+export interface MediaCentreInfo {
+  productName: string;
+  /** For display, such as `20.1`. */
+  version: string;
+}
+
+export type MediaCentreFailureKind =
+  | 'unreachable'
+  | 'timeout'
+  | 'auth'
+  /** The address answers, but not with JSON-RPC. */
+  | 'notMediaCentre'
+  /** The response is a JSON-RPC error. */
+  | 'rejected'
+  /** The media centre accepted the URL, but did not start to play it. */
+  | 'notPlaying';
