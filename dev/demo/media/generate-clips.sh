@@ -1,0 +1,48 @@
+#!/usr/bin/env bash
+# Regenerates clips/ from artwork/. Needs ffmpeg with libx264. The output is committed.
+set -euo pipefail
+cd "$(dirname "$0")"
+
+readonly LIVE_SECONDS=12
+readonly RECORDING_SECONDS=3600
+readonly AUDIO_OPTIONS=(-c:a aac -b:a 16k -ac 1 -ar 24000)
+
+run_ffmpeg() {
+  ffmpeg -y -loglevel error "$@"
+}
+
+print_tone_source() {
+  echo "sine=frequency=$1:duration=$LIVE_SECONDS,volume=0.05"
+}
+
+# The pan returns to its origin after period_seconds, so a repeated clip has no visible cut.
+print_pan_filter() {
+  local frame_rate=$1 period_seconds=$2
+  echo "scale=1040:-2,format=yuv420p,loop=-1:1,setpts=N/$frame_rate/TB,fps=$frame_rate," \
+    "crop=960:540:'40-40*cos(2*PI*t/$period_seconds)':22"
+}
+
+# The extension is .mpegts because tools treat .ts as TypeScript.
+generate_live_clip() {
+  local name=$1
+  shift
+  run_ffmpeg -i "artwork/$name.jpg" -f lavfi -i "$(print_tone_source 220)" \
+    -map 0:v -map 1:a -metadata:s:a:0 language=eng "$@" \
+    -vf "$(print_pan_filter 15 $LIVE_SECONDS)" -t $LIVE_SECONDS \
+    -c:v libx264 -crf 27 -g 90 -bf 0 "${AUDIO_OPTIONS[@]}" -f mpegts "clips/$name.mpegts"
+}
+
+# A full hour, so that resume positions and scrubbing are realistic. The frame rate keeps it small.
+generate_recording_clip() {
+  run_ffmpeg -i "artwork/$1.jpg" -vf "$(print_pan_filter 0.5 600)" -t $RECORDING_SECONDS \
+    -c:v libx264 -preset veryfast -crf 40 -g 300 -bf 0 -movflags +faststart "clips/$1.mp4"
+}
+
+generate_live_clip lighthouse -map 1:a -metadata:s:a:1 language=deu
+for name in aurora newsroom stadium viaduct; do
+  generate_live_clip "$name"
+done
+run_ffmpeg -f lavfi -i "$(print_tone_source 330)" "${AUDIO_OPTIONS[@]}" -f mpegts clips/radio.mpegts
+for name in harbour-moon forest-mist; do
+  generate_recording_clip "$name"
+done
