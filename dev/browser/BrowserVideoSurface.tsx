@@ -40,13 +40,13 @@ export function BrowserVideoSurface({
       const listener = (): void => emitEvent({ type: 'pictureInPictureChanged', isActive });
       video.addEventListener(eventName, listener, { signal });
     }
-    function reportFailure(cause: 'format' | 'connection'): void {
-      if (!signal.aborted) {
-        emitEvent({ type: 'failed', cause });
-      }
-    }
-    attachStream(video, source, signal, reportFailure).catch(() => reportFailure('connection'));
-    return () => controller.abort();
+    const releaseStream = attachStream(video, source, cause =>
+      emitEvent({ type: 'failed', cause }),
+    );
+    return () => {
+      controller.abort();
+      releaseStream();
+    };
   }, [source]);
 
   useEffect(() => {

@@ -29,6 +29,9 @@ export interface TrackSelection {
   subtitleTrackId?: string;
 }
 
+/** `format` means that the engine cannot decode the stream. */
+export type VideoFailureCause = 'format' | 'connection';
+
 export type VideoEvent =
   /** Media time is advancing. */
   | { type: 'playing' }
@@ -42,4 +45,4 @@ export type VideoEvent =
   /** The response ended. For a live stream, the server closed the connection. */
   | { type: 'ended' }
   /** It carries no message, because an engine's message can contain the URL. */
-  | { type: 'failed'; cause: 'format' | 'connection' };
+  | { type: 'failed'; cause: VideoFailureCause };

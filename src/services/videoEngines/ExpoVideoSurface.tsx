@@ -82,9 +82,6 @@ export function ExpoVideoSurface({
     } else if (status === 'error') {
       const isFormatError = FORMAT_ERROR_PATTERN.test(error?.message ?? '');
       onEvent({ type: 'failed', cause: isFormatError ? 'format' : 'connection' });
-    } else if (status === 'readyToPlay' && player.playing) {
-      // On iOS the buffer can run empty and refill without a change of `playing`.
-      onEvent({ type: 'playing' });
     }
   });
 

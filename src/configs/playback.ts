@@ -1,0 +1,25 @@
+/** The server takes up to 20 s to give up on a source that is down. */
+export const STARTUP_TIMEOUT_MS = 25_000;
+
+export const BUFFERING_TIMEOUT_MS = 15_000;
+
+/** One entry for each reconnection attempt. */
+export const RECONNECT_DELAYS_MS = [500, 2_000, 4_000, 8_000];
+
+/** Playback of this length restores all reconnection attempts. */
+export const STABLE_PLAYBACK_MS = 10_000;
+
+/** An open recording counts towards the user's connection limit on the server. */
+export const PAUSE_RELEASE_MS = 90_000;
+
+/** Channels that the user passes more quickly than this are not tuned. */
+export const ZAP_DELAY_MS = 350;
+
+/** The time that the server gets to extend a running recording before it is reopened. */
+export const GROWING_RECORDING_DELAY_MS = 5_000;
+
+/** A Digest nonce expires 120 s after its last use. */
+export const HEADER_LIFETIME_MS = 110_000;
+
+/** A ticket lasts 300 s, and can be 60 s old when the server returns it. */
+export const TICKET_LIFETIME_MS = 230_000;
