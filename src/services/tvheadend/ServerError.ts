@@ -18,3 +18,7 @@ export function toFailure(error: unknown): Failure {
     ? { kind: error.kind, httpStatus: error.httpStatus }
     : { kind: 'unexpected' };
 }
+
+export function isServerError(error: unknown, ...kinds: ServerFailureKind[]): error is ServerError {
+  return error instanceof ServerError && kinds.includes(error.kind);
+}

@@ -1,0 +1,46 @@
+import { isServerError, ServerError } from '../ServerError';
+
+export interface Change<Result> {
+  /** For the error message, such as `cancel entry 7`. */
+  description: string;
+  sendRequest(): Promise<unknown>;
+  /** Reads the server's state, and resolves with undefined or false when it lacks the change. */
+  readResult(): Promise<Result | undefined | false>;
+}
+
+/**
+ * Sends a change and resolves only when the server's state shows it. The state also decides after
+ * a failed request, because the server may have applied the change before the response was lost.
+ */
+export async function confirmChange<Result>(change: Change<Result>): Promise<Result> {
+  let requestError: ServerError | undefined;
+  try {
+    await change.sendRequest();
+  } catch (error) {
+    if (!isServerError(error, 'timeout', 'unreachable', 'http')) {
+      throw error;
+    }
+    requestError = error;
+  }
+
+  const result = await change.readResult();
+  if (result === undefined || result === false) {
+    throw (
+      requestError ??
+      new ServerError('notConfirmed', `Request to ${change.description} had no effect`)
+    );
+  }
+  return result;
+}
+
+/** Returns a function that runs operations one at a time, in the order of its calls. */
+export function createOperationQueue(): <Result>(
+  operation: () => Promise<Result>,
+) => Promise<Result> {
+  let lastOperation: Promise<unknown> = Promise.resolve();
+  return operation => {
+    const result = lastOperation.then(operation, operation);
+    lastOperation = result;
+    return result;
+  };
+}
