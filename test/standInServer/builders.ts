@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 
 import type {
   StandInChannel,
@@ -23,6 +23,11 @@ function createId(): number {
 
 export function createUuid(): string {
   return randomBytes(16).toString('hex');
+}
+
+/** Returns the same UUID for the same `text`. */
+export function deriveUuid(text: string): string {
+  return createHash('md5').update(text).digest('hex');
 }
 
 export function getNowSeconds(): number {

@@ -1,0 +1,86 @@
+import { ExpiringTokens } from './auth/ExpiringTokens';
+import type { ActiveFault } from './http/faults';
+import type { RecordedRequest } from './http/recordRequests';
+import type { OpenStream } from './media/liveStream';
+import { Mailboxes } from './model/Mailboxes';
+import type { StandInData, StandInOptions, StandInSettings } from './types';
+
+/** Everything that one server instance holds. */
+export interface ServerContext {
+  settings: StandInSettings;
+  data: StandInData;
+  nonces: ExpiringTokens<true>;
+  tickets: ExpiringTokens<{ path: string; username?: string }>;
+  mailboxes: Mailboxes;
+  openStreams: Set<OpenStream>;
+  faults: Set<ActiveFault>;
+  requests: RecordedRequest[];
+  /** The integer ids that 3.x uses in place of UUIDs. */
+  legacyIds: Map<string, number>;
+}
+
+const DEFAULT_SETTINGS: StandInSettings = {
+  version: '4.3',
+  authMode: 'default',
+  digestAlgorithm: 'MD5',
+  anonymousRights: [],
+  passwords: {},
+  rights: {},
+  webRoot: '',
+  delayMs: 0,
+  isOff: false,
+  hasNoFreeTuner: false,
+  idlePollMs: 10_000,
+  maxRecordedRequests: 10_000,
+  getNowMs: () => Date.now(),
+};
+
+function createEmptyData(): StandInData {
+  return {
+    channels: [],
+    tags: [],
+    events: [],
+    recordings: [],
+    seriesRules: [],
+    networks: [],
+    muxes: [],
+    inputs: [],
+    subscriptions: [],
+    images: {},
+    diskSpace: { freeBytes: 812_000_000_000, totalBytes: 2_000_000_000_000 },
+  };
+}
+
+/** Copies the rows that requests change, so that several servers can share one seed. */
+function copySeed(seed: StandInData): StandInData {
+  return {
+    ...seed,
+    recordings: seed.recordings.map(recording => ({ ...recording })),
+    seriesRules: [...seed.seriesRules],
+  };
+}
+
+function omitUndefined<Values extends object>(values: Values): Partial<Values> {
+  const entries = Object.entries(values).filter(([, value]) => value !== undefined);
+  return Object.fromEntries(entries) as Partial<Values>;
+}
+
+export function createContext({ data = {}, ...options }: StandInOptions): ServerContext {
+  const settings = { ...DEFAULT_SETTINGS, ...omitUndefined(options) };
+  const getNowMs = (): number => settings.getNowMs();
+  return {
+    settings,
+    data: copySeed({ ...createEmptyData(), ...omitUndefined(data) }),
+    nonces: new ExpiringTokens(getNowMs),
+    tickets: new ExpiringTokens(getNowMs),
+    mailboxes: new Mailboxes(getNowMs),
+    openStreams: new Set(),
+    faults: new Set(),
+    requests: [],
+    legacyIds: new Map(),
+  };
+}
+
+export function getServerSeconds(context: ServerContext): number {
+  return Math.floor(context.settings.getNowMs() / 1000);
+}
