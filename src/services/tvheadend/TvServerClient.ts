@@ -67,7 +67,10 @@ export interface RecordingClient {
   stopRecording(uuid: string, signal?: AbortSignal): Promise<Recording>;
   /** Deletes a finished or failed entry and its file. Rejects with `stateChanged` otherwise. */
   deleteRecording(uuid: string, signal?: AbortSignal): Promise<void>;
-  /** Requires the `recordingPadding` capability. */
+  /**
+   * Requires the `recordingPadding` capability. The server reads 0 as "use the default", and the
+   * result has the padding that then applies.
+   */
   savePadding(uuid: string, padding: RecordingPadding, signal?: AbortSignal): Promise<Recording>;
   /** Requires the `watchState` capability. */
   saveWatchState(uuid: string, watchState: WatchState, signal?: AbortSignal): Promise<Recording>;

@@ -9,9 +9,10 @@ import { convertEventRow } from './eventRows';
 import {
   ENTRY_FIELD_LIST,
   parseDefaultPadding,
-  parseLoadedRecordings,
+  parseLoadedRecording,
   parseRecordings,
   parseSeriesRules,
+  parseStoredPadding,
 } from './recordingRows';
 import { API_LEVEL_4_2 } from './serverInfo';
 
@@ -25,6 +26,12 @@ export function createDvrGateway(session: HttpSession, apiLevel: number): DvrGat
 
   async function getEntries(path: string, signal?: AbortSignal): Promise<Recording[]> {
     return parseRecordings(await readGrid(path, signal, ENTRY_FIELD_LIST), session.login);
+  }
+
+  /** With an array, 4.0 also answers an unknown uuid with no rows instead of 404. */
+  function loadEntry(uuid: string, signal?: AbortSignal): Promise<string> {
+    const parameters = { uuid: [uuid], grid: 1, list: ENTRY_FIELD_LIST };
+    return session.read('/api/idnode/load', parameters, { signal });
   }
 
   function post(
@@ -41,12 +48,9 @@ export function createDvrGateway(session: HttpSession, apiLevel: number): DvrGat
     getUpcomingRecordings: signal => getEntries('entry/grid_upcoming', signal),
     getDefaultPadding: async signal => parseDefaultPadding(await readGrid('config/grid', signal)),
     getSeriesRules: async signal => parseSeriesRules(await readGrid('autorec/grid', signal)),
-
-    async getRecording(uuid, signal) {
-      const parameters = { uuid: [uuid], grid: 1, list: ENTRY_FIELD_LIST };
-      const body = await session.read('/api/idnode/load', parameters, { signal });
-      return parseLoadedRecordings(body, session.login)[0];
-    },
+    getRecording: async (uuid, signal) =>
+      parseLoadedRecording(await loadEntry(uuid, signal), session.login),
+    getStoredPadding: async (uuid, signal) => parseStoredPadding(await loadEntry(uuid, signal)),
 
     async getEventsAt(event, signal) {
       const rows = await requestRowsOfChannel(session, event.channelUuid, event, signal);

@@ -82,9 +82,14 @@ export function parseRecordings(body: string, address: ServerAddress): Recording
 }
 
 /** Parses the response of `idnode/load`. */
-export function parseLoadedRecordings(body: string, address: ServerAddress): Recording[] {
-  const rows = parseEntries(body).map(flattenNode);
-  return convertEntryRows(selectValidRows(rows, entryRowSchema), address);
+export function parseLoadedRecording(body: string, address: ServerAddress): Recording | undefined {
+  return convertEntryRows(parseLoadedRows(body), address)[0];
+}
+
+/** Parses the response of `idnode/load`. */
+export function parseStoredPadding(body: string): RecordingPadding | undefined {
+  const [row] = parseLoadedRows(body);
+  return row && { startEarlyMinutes: row.start_extra ?? 0, endLateMinutes: row.stop_extra ?? 0 };
 }
 
 export function parseSeriesRules(body: string): LinkedSeriesRule[] {
@@ -105,6 +110,10 @@ export function parseDefaultPadding(body: string): RecordingPadding {
     startEarlyMinutes: profile?.['pre-extra-time'] ?? 0,
     endLateMinutes: profile?.['post-extra-time'] ?? 0,
   };
+}
+
+function parseLoadedRows(body: string): EntryRow[] {
+  return selectValidRows(parseEntries(body).map(flattenNode), entryRowSchema);
 }
 
 function flattenNode(entry: unknown): unknown {

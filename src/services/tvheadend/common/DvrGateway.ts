@@ -38,6 +38,8 @@ export interface DvrGateway {
   stopEntry?(uuid: string, signal?: AbortSignal): Promise<unknown>;
   createManualEntry?(recording: ManualRecording, signal?: AbortSignal): Promise<unknown>;
   savePadding?(uuid: string, padding: RecordingPadding, signal?: AbortSignal): Promise<unknown>;
+  /** The entry's own values, in which 0 means the default of the channel or the server. */
+  getStoredPadding?(uuid: string, signal?: AbortSignal): Promise<RecordingPadding | undefined>;
   saveWatchState?(recording: Recording, state: WatchState, signal?: AbortSignal): Promise<unknown>;
 }
 

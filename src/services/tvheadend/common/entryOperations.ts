@@ -81,21 +81,24 @@ export async function savePadding(
   signal?: AbortSignal,
 ): Promise<Recording> {
   const sendPadding = requireMethod(gateway.savePadding, 'recordingPadding');
+  const getStoredPadding = requireMethod(gateway.getStoredPadding, 'recordingPadding');
   const previous = await getExistingRecording(gateway, uuid, signal);
-  if (!isUpcoming(previous)) {
+  // Saving an entry that has just finished can hang 4.0.
+  if (!isUpcoming(previous) || isAboutToFinish(previous)) {
     throw createStateError(uuid, previous);
   }
-  return confirmChange({
+  await confirmChange({
     description: `save the padding of entry ${uuid}`,
     sendRequest: () => sendPadding(uuid, padding, signal),
     readResult: async () => {
-      const recording = await getExistingRecording(gateway, uuid, signal);
-      const isSaved =
-        recording.padding.startEarlyMinutes === padding.startEarlyMinutes &&
-        recording.padding.endLateMinutes === padding.endLateMinutes;
-      return isSaved && recording;
+      const stored = await getStoredPadding(uuid, signal);
+      // A running recording ignores a new start.
+      const isStartSaved =
+        previous.status === 'recording' || stored?.startEarlyMinutes === padding.startEarlyMinutes;
+      return isStartSaved && stored?.endLateMinutes === padding.endLateMinutes;
     },
   });
+  return getExistingRecording(gateway, uuid, signal);
 }
 
 export async function saveWatchState(
@@ -130,13 +133,20 @@ function stopByCancelling(
   recording: Recording,
   signal?: AbortSignal,
 ): Promise<unknown> {
-  const remainingMs = recording.paddedRange.stop * 1000 - Date.now();
-  if (Math.abs(remainingMs) > REQUEST_TIMEOUT_MS) {
+  if (!isAboutToFinish(recording)) {
     return gateway.cancelEntry(recording.uuid, signal);
   }
-  return new Promise(resolve =>
-    setTimeout(resolve, Math.max(remainingMs, 0) + COMPLETION_DELAY_MS),
-  );
+  const delayMs = Math.max(getRemainingMs(recording), 0) + COMPLETION_DELAY_MS;
+  return new Promise(resolve => setTimeout(resolve, delayMs));
+}
+
+/** Whether `recording` can finish before a request that is sent now arrives. */
+function isAboutToFinish(recording: Recording): boolean {
+  return Math.abs(getRemainingMs(recording)) <= REQUEST_TIMEOUT_MS;
+}
+
+function getRemainingMs(recording: Recording): number {
+  return recording.paddedRange.stop * 1000 - Date.now();
 }
 
 async function getExistingRecording(
