@@ -1,6 +1,7 @@
 import { ExpiringTokens } from './auth/ExpiringTokens';
 import type { ActiveFault } from './http/faults';
 import type { RecordedRequest } from './http/recordRequests';
+import { IdSequence } from './legacy/IdSequence';
 import type { OpenStream } from './media/liveStream';
 import { Mailboxes } from './model/Mailboxes';
 import type { StandInData, StandInOptions, StandInSettings } from './types';
@@ -15,8 +16,7 @@ export interface ServerContext {
   openStreams: Set<OpenStream>;
   faults: Set<ActiveFault>;
   requests: RecordedRequest[];
-  /** The integer ids that 3.x uses in place of UUIDs. */
-  legacyIds: Map<string, number>;
+  legacyIds: Record<'channels' | 'tags' | 'recordings' | 'seriesRules', IdSequence>;
 }
 
 const DEFAULT_SETTINGS: StandInSettings = {
@@ -67,17 +67,23 @@ function omitUndefined<Values extends object>(values: Values): Partial<Values> {
 
 export function createContext({ data = {}, ...options }: StandInOptions): ServerContext {
   const settings = { ...DEFAULT_SETTINGS, ...omitUndefined(options) };
+  const seed = { ...createEmptyData(), ...omitUndefined(data) };
   const getNowMs = (): number => settings.getNowMs();
   return {
     settings,
-    data: copySeed({ ...createEmptyData(), ...omitUndefined(data) }),
+    data: copySeed(seed),
     nonces: new ExpiringTokens(getNowMs),
     tickets: new ExpiringTokens(getNowMs),
     mailboxes: new Mailboxes(getNowMs),
     openStreams: new Set(),
     faults: new Set(),
     requests: [],
-    legacyIds: new Map(),
+    legacyIds: {
+      channels: new IdSequence(seed.channels),
+      tags: new IdSequence(seed.tags),
+      recordings: new IdSequence(seed.recordings),
+      seriesRules: new IdSequence(seed.seriesRules),
+    },
   };
 }
 

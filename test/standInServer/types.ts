@@ -207,6 +207,8 @@ export interface StandInData {
   /** A file path or the bytes of each `imagecache/N`. */
   images: Record<number, string | Uint8Array>;
   diskSpace: StandInDiskSpace;
+  /** The padding of the default DVR profile, for entries whose own padding is 0. */
+  defaultPadding?: { startMinutes: number; stopMinutes: number };
 }
 
 export type StandInVersion = '3.0' | '3.2' | '3.4' | '4.0' | '4.2' | '4.3';

@@ -40,11 +40,8 @@ export function formatSeriesRule(version: StandInVersion, rule: StandInSeriesRul
 }
 
 export function getSeriesRuleGrid(call: Call): object {
-  const rules = call.context.data.seriesRules.filter(rule => isAccessible(call, rule));
-  return createGrid(
-    call,
-    rules.map(rule => formatSeriesRule(call.version, rule)),
-  );
+  const rows = call.context.data.seriesRules.map(rule => formatSeriesRule(call.version, rule));
+  return createGrid(call, rows, row => isAccessible(call, row));
 }
 
 /** The server does not detect a duplicate rule. */

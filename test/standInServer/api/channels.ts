@@ -1,6 +1,6 @@
 import { deriveUuid } from '../builders';
 import { hasRight, type Call } from '../http/route';
-import { getEnabledChannels } from '../model/channels';
+import { getConfiguredIcon, getEnabledChannels } from '../model/channels';
 import type { StandInChannel, StandInTag, StandInVersion } from '../types';
 import { includeSince } from '../versions';
 import { createGrid, createKeyValueList, type Row } from './grid';
@@ -12,7 +12,7 @@ export function formatChannel(version: StandInVersion, channel: StandInChannel):
     enabled: !channel.isDisabled,
     name: channel.name,
     number: channel.number,
-    icon: icon?.startsWith('imagecache/') ? `file:///picons/${uuid}.png` : icon,
+    icon: getConfiguredIcon(channel),
     icon_public_url: icon,
     epgauto: true,
     epggrab: [],

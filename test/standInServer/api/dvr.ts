@@ -13,6 +13,7 @@ import {
   getRecordingStatus,
   isAccessible,
   isRunning,
+  WARM_UP_SECONDS,
   type RecordingGrid,
 } from '../model/recordingState';
 import type { StandInEvent, StandInRecording } from '../types';
@@ -37,27 +38,22 @@ interface ManualEntry {
 export function getRecordingGrid(call: Call, grid?: RecordingGrid): object {
   const { context } = call;
   const channelsByUuid = indexChannels(context);
-  const recordings = getRecordings(context).filter(
-    recording => !grid || getRecordingStatus(context, recording).grid === grid,
-  );
-  const accessibleUuids = new Set<unknown>(
-    recordings.filter(recording => isAccessible(call, recording)).map(({ uuid }) => uuid),
-  );
-  const rows = recordings.map(recording =>
+  const rows = getRecordings(context, grid).map(recording =>
     formatRecording(context, recording, channelsByUuid.get(recording.channelUuid)),
   );
-  return createGrid(call, rows, row => accessibleUuids.has(row.uuid));
+  return createGrid(call, rows, row => isAccessible(call, row));
 }
 
 export function getConfigGrid(call: Call): object {
+  const { defaultPadding } = call.context.data;
   return createGrid(call, [
     {
       uuid: DVR_CONFIG_UUID,
       enabled: true,
       name: '',
-      'pre-extra-time': 0,
-      'post-extra-time': 0,
-      'warm-time': isAtLeast(call.version, '4.2') ? 30 : undefined,
+      'pre-extra-time': defaultPadding?.startMinutes ?? 0,
+      'post-extra-time': defaultPadding?.stopMinutes ?? 0,
+      'warm-time': isAtLeast(call.version, '4.2') ? WARM_UP_SECONDS : undefined,
       storage: '/recordings',
     },
   ]);
@@ -112,10 +108,11 @@ export function requireAccessible<Item extends { uuid: string; owner?: string }>
   call: Call,
   items: Item[],
   uuid: string | undefined,
+  notFoundStatus = 404,
 ): Item {
   const item = requireValue(
     items.find(candidate => candidate.uuid === uuid),
-    404,
+    notFoundStatus,
   );
   if (!isAccessible(call, item)) {
     throw new HttpError(401);
@@ -144,7 +141,7 @@ export function stopEntry(call: Call): object {
 
 export function removeEntry(call: Call): object {
   return changeRecordings(call, recording => {
-    if (getRecordingStatus(call.context, recording).grid !== 'upcoming') {
+    if (getRecordingStatus(call.context, recording).state !== 'scheduled') {
       deleteRecording(call.context, recording);
     }
   });

@@ -1,3 +1,4 @@
+import { simulateCrash } from '../http/crash';
 import {
   HttpError,
   parseJsonParam,
@@ -77,6 +78,9 @@ function formatNode({ params, version }: Call, { className, row }: IdNode): Row 
 
 export function loadNodes(call: Call): object {
   const nodes = parseListParam(call.params.uuid).flatMap(uuid => findNode(call, uuid) ?? []);
+  if (nodes.length === 0 && !isAtLeast(call.version, '4.2')) {
+    throw new HttpError(404);
+  }
   return { entries: nodes.map(node => formatNode(call, node)) };
 }
 
@@ -86,10 +90,14 @@ function saveRecording(call: Call, recording: StandInRecording, changes: Recordi
     recording.startExtraMinutes = changes.start_extra ?? recording.startExtraMinutes;
     recording.isDisabled = changes.enabled === undefined ? recording.isDisabled : !changes.enabled;
   }
-  if (grid === 'upcoming') {
-    recording.stopExtraMinutes = changes.stop_extra ?? recording.stopExtraMinutes;
+  // Saving the padding of a finished entry makes a later deletion hang a 4.0 server.
+  if (call.version === '4.0' && grid !== 'upcoming' && changes.stop_extra !== undefined) {
+    simulateCrash(call);
   }
-  recording.playPositionSeconds = changes.playposition ?? recording.playPositionSeconds;
+  recording.stopExtraMinutes = changes.stop_extra ?? recording.stopExtraMinutes;
+  recording.playPositionSeconds = Math.trunc(
+    changes.playposition ?? recording.playPositionSeconds ?? 0,
+  );
   recording.playCount = changes.playcount ?? recording.playCount;
   notifyRecordingChange(call.context, 'change', recording);
 }
@@ -98,7 +106,7 @@ export function saveNodes(call: Call): object {
   const nodes = parseJsonParam<RecordingChanges | RecordingChanges[]>(call.params.node);
   requireRight(call, 'dvr');
   for (const changes of [requireValue(nodes, 400)].flat()) {
-    const recording = requireAccessible(call, getRecordings(call.context), changes.uuid);
+    const recording = requireAccessible(call, getRecordings(call.context), changes.uuid, 400);
     saveRecording(call, recording, changes);
   }
   return {};

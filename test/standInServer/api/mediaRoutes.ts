@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { STREAMING, WEB } from '../auth/routeRights';
 import { issueTicket } from '../auth/tickets';
 import { HttpError, requireValue, type Call, type Route } from '../http/route';
 import { sendChannelStream, sendMuxStream } from '../media/liveStream';
@@ -26,11 +27,6 @@ function streamChannel(call: Call): void {
   const profileName = profile?.name ?? DEFAULT_PROFILE_NAME;
   const contentType = profileName.endsWith('matroska') ? 'video/x-matroska' : 'video/mp2t';
   sendChannelStream(call, channel, { contentType, profileName });
-}
-
-function streamMux(call: Call): void {
-  const mux = call.context.data.muxes.find(({ uuid }) => uuid === call.params.uuid);
-  sendMuxStream(call, requireValue(mux, 400));
 }
 
 function streamRecording(call: Call): Promise<void> {
@@ -73,10 +69,10 @@ function createPlayRoute(route: Route): Route {
 }
 
 const DIRECT_ROUTES: Route[] = [
-  { path: '/stream/channel/:uuid', rights: ['streaming'], handle: streamChannel },
-  { path: '/stream/mux/:uuid', rights: ['advancedStreaming'], handle: streamMux },
-  { path: '/dvrfile/:uuid', rights: ['streaming'], handle: streamRecording },
-  { path: '/imagecache/:id', rights: ['webInterface'], handle: sendImage },
+  { path: '/stream/channel/:uuid', rights: STREAMING, handle: streamChannel },
+  { path: '/stream/mux/:uuid', rights: ['advancedStreaming'], handle: sendMuxStream },
+  { path: '/dvrfile/:uuid', rights: STREAMING, handle: streamRecording },
+  { path: '/imagecache/:id', rights: WEB, handle: sendImage },
 ];
 
 export const MEDIA_ROUTES = [...DIRECT_ROUTES, ...DIRECT_ROUTES.map(createPlayRoute)];

@@ -5,6 +5,7 @@ import {
   getRealStart,
   getRealStop,
   getRecordingStatus,
+  WARM_UP_SECONDS,
 } from '../model/recordingState';
 import type { StandInChannel, StandInRecording } from '../types';
 import { includeSince, isAtLeast } from '../versions';
@@ -70,16 +71,18 @@ export function formatRecording(
   const { version } = context.settings;
   const status = getRecordingStatus(context, recording);
   const hasStarted = status.state !== 'scheduled' && status.state !== 'missed';
+  const realStart = getRealStart(context, recording);
+  const realStop = getRealStop(context, recording);
   const absentFileName = isAtLeast(version, '4.2') ? '' : undefined;
   return {
     uuid: recording.uuid,
     start: recording.start,
     start_extra: recording.startExtraMinutes ?? 0,
-    start_real: getRealStart(recording),
+    start_real: realStart,
     stop: recording.stop,
     stop_extra: recording.stopExtraMinutes ?? 0,
-    stop_real: getRealStop(recording),
-    duration: recording.stop - recording.start,
+    stop_real: realStop,
+    duration: realStop - realStart - (isAtLeast(version, '4.2') ? WARM_UP_SECONDS : 0),
     channel: channel?.uuid ?? '',
     channel_icon: channel?.icon ?? '',
     channelname: channel?.name ?? recording.channelName ?? '',

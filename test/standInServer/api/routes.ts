@@ -1,9 +1,9 @@
+import { ADMIN, DVR, WEB } from '../auth/routeRights';
 import { resolveAuthMode } from '../auth/users';
 import { sendText } from '../http/responses';
 import { HttpError, type Call, type Route } from '../http/route';
 import { redirectToRoot, redirectToVersionPage, sendVersionPage } from '../http/webInterface';
 import { getProfiles } from '../model/profiles';
-import type { Right } from '../types';
 import { createRuleBySeries, getSeriesRuleGrid } from './autorec';
 import { getChannelGrid, getChannelList, getTagGrid, getTagList } from './channels';
 import { formatAccess, pollMailbox } from './comet';
@@ -28,10 +28,6 @@ import { deleteNodes, loadNodes, saveNodes } from './idnode';
 import { MEDIA_ROUTES } from './mediaRoutes';
 import { getMuxGrid, getNetworkGrid } from './muxes';
 import { getConnections, getInputs, getServerInfo, getSubscriptionList } from './status';
-
-const WEB: Right[] = ['webInterface'];
-const DVR: Right[] = ['webInterface', 'dvr'];
-const ADMIN: Right[] = ['webInterface', 'admin'];
 
 /** Sends a challenge even where the `*` entry would admit the request. */
 function handleLogin(call: Call): void {

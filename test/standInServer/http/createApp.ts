@@ -4,6 +4,7 @@ import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 
 import { API_ROUTES } from '../api/routes';
+import { WEB } from '../auth/routeRights';
 import type { ServerContext } from '../context';
 import { LEGACY_ROUTES } from '../legacy/routes';
 import { isAtLeast } from '../versions';
@@ -14,7 +15,7 @@ import { createRouter, type Route } from './route';
 
 const REDIRECT_TO_WEB_ROOT: Route = {
   path: '/{*path}',
-  rights: ['webInterface'],
+  rights: WEB,
   minVersion: '4.2',
   handle: ({ context, request, response }) =>
     sendRedirect(response, context.settings.webRoot + request.url),

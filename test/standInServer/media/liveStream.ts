@@ -6,9 +6,9 @@ import type { Response } from 'express';
 import { createSubscription } from '../builders';
 import { getServerSeconds } from '../context';
 import { getRecordedRequest } from '../http/recordRequests';
-import type { Call } from '../http/route';
+import { requireValue, type Call } from '../http/route';
 import { emitLogLine, emitNotification } from '../model/notifications';
-import type { StandInChannel, StandInMux, StandInSubscription } from '../types';
+import type { StandInChannel, StandInSubscription } from '../types';
 import { ClipLoop, DEFAULT_CLIP_PATH } from './transportStream';
 
 const WRITE_INTERVAL_MS = 100;
@@ -101,6 +101,8 @@ export function sendChannelStream(call: Call, channel: StandInChannel, format: S
   sendLiveStream(call, { ...format, name, channelName: name, clipPath, failure: streamFailure });
 }
 
-export function sendMuxStream(call: Call, { name, clipPath }: StandInMux): void {
+export function sendMuxStream(call: Call): void {
+  const mux = call.context.data.muxes.find(({ uuid }) => uuid === call.params.uuid);
+  const { name, clipPath } = requireValue(mux, 400);
   sendLiveStream(call, { contentType: 'application/octet-stream', name, clipPath });
 }

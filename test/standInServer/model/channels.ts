@@ -16,6 +16,11 @@ export function indexChannels({ data }: ServerContext): Map<string, StandInChann
   return new Map(data.channels.map(channel => [channel.uuid, channel]));
 }
 
+/** The image cache holds the icons that are configured as local files. */
+export function getConfiguredIcon({ uuid, icon }: StandInChannel): string | undefined {
+  return icon?.startsWith('imagecache/') ? `file:///picons/${uuid}.png` : icon;
+}
+
 /** Selects by UUID or name. Like the real server, it ignores a value that it does not know. */
 export function selectChannels(
   context: ServerContext,

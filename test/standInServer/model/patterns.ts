@@ -1,6 +1,9 @@
 import type { StandInVersion } from '../types';
 import { isAtLeast } from '../versions';
 
+/** PCRE2, which 4.3 uses, cannot compile a longer pattern. */
+const MAX_PCRE_PATTERN_LENGTH = 32_000;
+
 /** POSIX patterns have no `\x` and `\d` escapes, and read `\<` and `\>` as word boundaries. */
 function translatePosixEscapes(pattern: string): string {
   return pattern.replace(/\\(.)/g, (escape, character: string) => {
@@ -21,6 +24,9 @@ export function compilePattern(
   version: StandInVersion,
   pattern: string,
 ): (text: string | undefined) => boolean {
+  if (isAtLeast(version, '4.3') && pattern.length > MAX_PCRE_PATTERN_LENGTH) {
+    return () => false;
+  }
   const source = isAtLeast(version, '4.3') ? pattern : translatePosixEscapes(pattern);
   try {
     const expression = new RegExp(removeStackedQuantifiers(source), 'i');

@@ -4,7 +4,7 @@ import type { StandInRecording, StandInRecordingState, StandInVersion } from '..
 import { isAtLeast } from '../versions';
 import { findChannel } from './channels';
 
-const WARM_UP_SECONDS = 30;
+export const WARM_UP_SECONDS = 30;
 export const RECORDED_BYTES_PER_SECOND = 480_000;
 
 export type RecordingGrid = 'upcoming' | 'finished' | 'failed' | 'removed';
@@ -58,20 +58,39 @@ function getStatusRows(version: StandInVersion): Record<StandInRecordingState, S
   return isAtLeast(version, '3.4') ? STATUS_ROWS_BEFORE_4_2 : STATUS_ROWS_BEFORE_3_4;
 }
 
-export function getRealStart(recording: StandInRecording): number {
-  return recording.start - (recording.startExtraMinutes ?? 0) * 60 - WARM_UP_SECONDS;
+/** An entry's 0 or -1 inherits the default. From 4.2, other negative values count as 0. */
+function resolvePaddingSeconds(
+  { settings }: ServerContext,
+  entryMinutes = 0,
+  defaultMinutes = 0,
+): number {
+  const minutes = entryMinutes === 0 || entryMinutes === -1 ? defaultMinutes : entryMinutes;
+  return 60 * (isAtLeast(settings.version, '4.2') ? Math.max(minutes, 0) : minutes);
 }
 
-export function getRealStop(recording: StandInRecording): number {
-  return recording.stop + (recording.stopExtraMinutes ?? 0) * 60;
+export function getRealStart(context: ServerContext, recording: StandInRecording): number {
+  const defaultMinutes = context.data.defaultPadding?.startMinutes;
+  const paddingSeconds = resolvePaddingSeconds(
+    context,
+    recording.startExtraMinutes,
+    defaultMinutes,
+  );
+  return recording.start - paddingSeconds - WARM_UP_SECONDS;
+}
+
+export function getRealStop(context: ServerContext, recording: StandInRecording): number {
+  const defaultMinutes = context.data.defaultPadding?.stopMinutes;
+  return (
+    recording.stop + resolvePaddingSeconds(context, recording.stopExtraMinutes, defaultMinutes)
+  );
 }
 
 function deriveState(context: ServerContext, recording: StandInRecording): StandInRecordingState {
   const nowSeconds = getServerSeconds(context);
-  if (nowSeconds >= getRealStop(recording)) {
+  if (nowSeconds >= getRealStop(context, recording)) {
     return recording.isDisabled ? 'missed' : 'completed';
   }
-  if (recording.isDisabled || nowSeconds < getRealStart(recording)) {
+  if (recording.isDisabled || nowSeconds < getRealStart(context, recording)) {
     return 'scheduled';
   }
   const channel = findChannel(context, recording.channelUuid);
@@ -104,15 +123,17 @@ export function getFileSizeBytes(context: ServerContext, recording: StandInRecor
 }
 
 /** Before 4.2 the server retains no entry whose file a user deleted. */
-export function getRecordings({ data, settings }: ServerContext): StandInRecording[] {
-  const hasRemovedGrid = isAtLeast(settings.version, '4.2');
-  return data.recordings.filter(recording => hasRemovedGrid || recording.state !== 'removed');
+export function getRecordings(context: ServerContext, grid?: RecordingGrid): StandInRecording[] {
+  const hasRemovedGrid = isAtLeast(context.settings.version, '4.2');
+  return context.data.recordings
+    .filter(recording => hasRemovedGrid || recording.state !== 'removed')
+    .filter(recording => !grid || getRecordingStatus(context, recording).grid === grid);
 }
 
 export function indexRecordingsByEvent(context: ServerContext): Map<number, StandInRecording> {
   return new Map(getRecordings(context).map(recording => [recording.eventId ?? 0, recording]));
 }
 
-export function isAccessible({ access }: Call, { owner }: { owner?: string }): boolean {
-  return owner === undefined || owner === access.username || access.rights.includes('admin');
+export function isAccessible({ access }: Call, { owner }: { owner?: unknown }): boolean {
+  return !owner || owner === access.username || access.rights.includes('admin');
 }

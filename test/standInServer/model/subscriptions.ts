@@ -22,7 +22,7 @@ function getRecordingSubscriptions(
   return [
     {
       id: FIRST_RECORDING_SUBSCRIPTION_ID + index,
-      start: getRealStart(recording),
+      start: getRealStart(context, recording),
       title: `DVR: ${recording.title}`,
       state: status.hasFile ? 'Running' : 'Bad',
       channelName: findChannel(context, recording.channelUuid)?.name,

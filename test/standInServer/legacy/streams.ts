@@ -1,0 +1,49 @@
+import { issueTicket } from '../auth/tickets';
+import { simulateCrash } from '../http/crash';
+import { requireValue, type Call } from '../http/route';
+import { sendChannelStream } from '../media/liveStream';
+import { sendPlaylist } from '../media/playlist';
+import { sendRecordingFile } from '../media/recordingFile';
+import { getEnabledChannels } from '../model/channels';
+import type { StandInChannel } from '../types';
+import { findRecording } from './dvrOperations';
+
+function requireChannel({ context, params }: Call): StandInChannel {
+  const channels = getEnabledChannels(context);
+  const channel = params.name
+    ? channels.find(({ name }) => name === params.name)
+    : context.legacyIds.channels.findItem(channels, params.id);
+  return requireValue(channel, 400);
+}
+
+export function streamChannel(call: Call): void {
+  const { context, params, response, version } = call;
+  const channel = requireChannel(call);
+  const hasNoService = context.settings.hasNoFreeTuner || channel.streamFailure !== undefined;
+  if (params.mux === 'pass' && hasNoService && version !== '3.4') {
+    simulateCrash(call);
+  } else if (params.mux === 'mpegts') {
+    response.destroy();
+  } else {
+    const contentType = params.mux === 'pass' ? 'video/x-mpegts' : 'video/x-matroska';
+    sendChannelStream(call, channel, { contentType });
+  }
+}
+
+export function streamRecording(call: Call): Promise<void> {
+  return sendRecordingFile(call, requireValue(findRecording(call, call.params.id), 404));
+}
+
+/** The URL omits the web root, as it does on the real server. */
+function sendTicketPlaylist(call: Call, title: string, path: string): void {
+  sendPlaylist(call, title, `${path}?ticket=${issueTicket(call, path)}`);
+}
+
+export function sendChannelPlaylist(call: Call): void {
+  sendTicketPlaylist(call, requireChannel(call).name, `/stream/channelid/${call.params.id}`);
+}
+
+export function sendRecordingPlaylist(call: Call): void {
+  const { title } = requireValue(findRecording(call, call.params.id), 400);
+  sendTicketPlaylist(call, title, `/dvrfile/${call.params.id}`);
+}
