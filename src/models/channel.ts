@@ -37,3 +37,16 @@ function compareNumbers(first?: ChannelNumber, second?: ChannelNumber): number {
   }
   return Number(!first) - Number(!second);
 }
+
+/** `North News` gives `NN`, and `Terra` gives `TER`. */
+export function getChannelInitials(name: string): string {
+  const words = name.match(/[\p{L}\p{N}]+/gu) ?? [];
+  const letters =
+    words.length === 1 ? Array.from(words[0]) : words.map(word => Array.from(word)[0]);
+  return letters.slice(0, 3).join('').toUpperCase() || 'TV';
+}
+
+/** `3  North News`, or the name alone for an unnumbered channel. */
+export function formatChannelLabel({ number, name }: Channel): string {
+  return number ? `${formatChannelNumber(number)}  ${name}` : name;
+}

@@ -1,0 +1,29 @@
+import type { VideoEngineId, VideoEngineSetting } from './video';
+
+/** Settings of this device, shared by all servers. */
+export interface Settings {
+  preferredPlayerId?: string;
+  videoEngine: VideoEngineSetting;
+  audioLanguage?: string;
+  /** Absent means that subtitles are off. */
+  subtitleLanguage?: string;
+  epgDays: number;
+  logCap: number;
+}
+
+export const DEFAULT_SETTINGS: Settings = { videoEngine: 'automatic', epgDays: 3, logCap: 500 };
+
+/** What the app remembers about the use of one server. Lists are ordered newest first. */
+export interface ServerPreferences {
+  favouriteChannelUuids: string[];
+  recentChannelUuids: string[];
+  recentSearches: string[];
+  /** The engine that was found to play this server's streams. */
+  videoEngine?: VideoEngineId;
+}
+
+export const DEFAULT_SERVER_PREFERENCES: ServerPreferences = {
+  favouriteChannelUuids: [],
+  recentChannelUuids: [],
+  recentSearches: [],
+};
