@@ -1,0 +1,81 @@
+import { type ActionCreatorWithPayload, createAction, createReducer } from '@reduxjs/toolkit';
+import type { Reducer } from '@reduxjs/toolkit';
+import { put, type SagaGenerator } from 'typed-redux-saga';
+
+import type { Failure } from '@/models/failure';
+import type { FetchedList } from '@/services/database/ListCacheRepository';
+import type { TvServerClient } from '@/services/tvheadend/TvServerClient';
+
+import { callServer, convertError } from './connection/callServer';
+import { callCache } from './effects';
+import { getActiveServer } from './servers/getActiveServer';
+
+export interface CachedListState<Item> {
+  items: Item[];
+  /** Epoch milliseconds. Absent until the list has been loaded from the cache or the server. */
+  fetchTime?: number;
+  isRefreshing: boolean;
+  /** Of the last refresh. */
+  failure?: Failure;
+}
+
+/** A list from the server that is mirrored in the database. */
+export interface CachedList<Item> {
+  reducer: Reducer<CachedListState<Item>>;
+  received: ActionCreatorWithPayload<FetchedList<Item>>;
+  /** Loads the cached copy into the store. */
+  restore(): SagaGenerator<void>;
+  /** Replaces the list by the server's. A failure is stored in the state and not thrown. */
+  refresh(): SagaGenerator<void>;
+  /** Writes `list` to the store and the cache. */
+  save(list: FetchedList<Item>): SagaGenerator<void>;
+}
+
+/** `name` is the key in the database, so changing it discards the cached copy. */
+export function createCachedList<Item>(
+  name: string,
+  fetchItems: (client: TvServerClient, signal: AbortSignal) => Promise<Item[]>,
+): CachedList<Item> {
+  const refreshStarted = createAction(`${name}/refreshStarted`);
+  const refreshFailed = createAction<Failure>(`${name}/refreshFailed`);
+  const received = createAction<FetchedList<Item>>(`${name}/received`);
+
+  const initialState: CachedListState<Item> = { items: [], isRefreshing: false };
+  const reducer = createReducer(initialState, builder =>
+    builder
+      .addCase(refreshStarted, state => {
+        state.isRefreshing = true;
+      })
+      .addCase(refreshFailed, (state, { payload }) => {
+        state.isRefreshing = false;
+        state.failure = payload;
+      })
+      .addCase(received, (_state, { payload }) => ({ ...payload, isRefreshing: false })),
+  );
+
+  function* restore(): SagaGenerator<void> {
+    const { id } = yield* getActiveServer();
+    const list = yield* callCache(database => database.lists.get<Item>(id, name));
+    if (list) {
+      yield* put(received(list));
+    }
+  }
+
+  function* save(list: FetchedList<Item>): SagaGenerator<void> {
+    const { id } = yield* getActiveServer();
+    yield* put(received(list));
+    yield* callCache(database => database.lists.save(id, name, list));
+  }
+
+  function* refresh(): SagaGenerator<void> {
+    yield* put(refreshStarted());
+    try {
+      const items = yield* callServer(fetchItems);
+      yield* save({ items, fetchTime: Date.now() });
+    } catch (error) {
+      yield* put(refreshFailed(yield* convertError(error)));
+    }
+  }
+
+  return { reducer, received, restore, refresh, save };
+}

@@ -1,0 +1,37 @@
+import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
+
+import { channelsReducer } from './channels/slice';
+import { connectionSlice } from './connection/slice';
+import { guideSlice } from './guide/slice';
+import { lifecycleSlice } from './lifecycle/slice';
+import { preferencesSlice } from './preferences/slice';
+import { recordingsReducer } from './recordings/slice';
+import { activeServerChanged, serversSlice } from './servers/slice';
+import { settingsSlice } from './settings/slice';
+
+const deviceReducers = {
+  lifecycle: lifecycleSlice.reducer,
+  servers: serversSlice.reducer,
+  settings: settingsSlice.reducer,
+};
+
+/** These slices describe the active server and are reset when it changes. */
+const serverReducers = {
+  channels: channelsReducer,
+  connection: connectionSlice.reducer,
+  guide: guideSlice.reducer,
+  preferences: preferencesSlice.reducer,
+  recordings: recordingsReducer,
+};
+
+const combinedReducer = combineReducers({ ...deviceReducers, ...serverReducers });
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  if (state && activeServerChanged.match(action)) {
+    const deviceEntries = Object.entries(state).filter(([name]) => name in deviceReducers);
+    return combinedReducer(Object.fromEntries(deviceEntries), action);
+  }
+  return combinedReducer(state, action);
+}
