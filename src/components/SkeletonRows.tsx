@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
+
+import { colors, sizes, spacing } from '@/themes';
+
+const TITLE_WIDTHS: DimensionValue[] = ['62%', '48%', '74%', '55%'];
+
+interface SkeletonRowsProps {
+  rowCount?: number;
+  rowHeight?: number;
+  /** The size of the logo, artwork or time that leads each row. */
+  leadingSize?: { width: number; height: number };
+}
+
+/** The loading state of a list. */
+export function SkeletonRows({
+  rowCount = 8,
+  rowHeight = 76,
+  leadingSize,
+}: SkeletonRowsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View role="progressbar" aria-label={t('loading')} accessible style={styles.rows}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={[styles.row, { height: rowHeight }]}>
+          {leadingSize && <SkeletonBlock {...leadingSize} />}
+          <View style={styles.lines}>
+            <SkeletonBlock width={TITLE_WIDTHS[index % TITLE_WIDTHS.length]} height={14} />
+            <SkeletonBlock width="34%" height={10} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function SkeletonBlock(size: { width?: DimensionValue; height: number }): ReactNode {
+  return <View style={[styles.block, size]} />;
+}
+
+const styles = StyleSheet.create({
+  rows: { overflow: 'hidden', flexShrink: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: sizes.gutter,
+  },
+  lines: { flex: 1, gap: spacing.sm },
+  block: { borderRadius: sizes.radius, backgroundColor: colors.surfaceRaised },
+});

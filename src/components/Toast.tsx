@@ -1,0 +1,73 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import FlashMessage, { type MessageComponentProps, showMessage } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useReduceMotion } from '@/hooks/useReduceMotion';
+import { useAppSelector } from '@/hooks/useStore';
+import type { Failure } from '@/models/failure';
+import { colors, sizes, spacing } from '@/themes';
+import { describeFailure } from '@/utils/describeFailure';
+
+import { Notice, type NoticeTone } from './Notice';
+
+const SHORT_DURATION_MS = 2500;
+const LONG_DURATION_MS = 6000;
+
+const MESSAGE_TYPES = {
+  success: 'success',
+  warning: 'warning',
+  error: 'danger',
+  info: 'info',
+} as const;
+
+interface Toast {
+  tone: NoticeTone;
+  title: string;
+  message?: string;
+}
+
+export function showToast({ tone, title, message }: Toast): void {
+  showMessage({
+    type: MESSAGE_TYPES[tone],
+    message: title,
+    description: message,
+    duration: tone === 'success' ? SHORT_DURATION_MS : LONG_DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
+}
+
+export function showFailureToast(failure: Failure): void {
+  showToast({ tone: 'error', ...describeFailure(failure) });
+}
+
+export function ToastHost(): ReactNode {
+  const { t } = useTranslation('errors');
+  const isMotionReduced = useReduceMotion();
+  const saveFailureCount = useAppSelector(state => state.lifecycle.saveFailureCount);
+
+  useEffect(() => {
+    if (saveFailureCount > 0) {
+      showToast({ tone: 'error', title: t('saveFailed.title'), message: t('saveFailed.message') });
+    }
+  }, [saveFailureCount, t]);
+
+  return <FlashMessage position="top" animated={!isMotionReduced} MessageComponent={ToastView} />;
+}
+
+function ToastView({ message: { type, message, description } }: MessageComponentProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const tone =
+    type === 'danger' ? 'error' : type === 'success' || type === 'warning' ? type : 'info';
+  return (
+    <View style={[styles.container, { paddingTop: insets.top + spacing.sm }]}>
+      <Notice tone={tone} title={message} message={description} style={styles.toast} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', paddingHorizontal: sizes.gutter },
+  toast: { width: '100%', maxWidth: 480, borderWidth: 1, borderColor: colors.track },
+});

@@ -1,0 +1,61 @@
+import { useEffect, useId, useMemo } from 'react';
+
+import { GUIDE_BLOCK_SECONDS } from '@/configs/guide';
+import type { Failure } from '@/models/failure';
+import type { GuideArea } from '@/models/guide';
+import { selectCurrentBlockStart } from '@/store/guide/selectors';
+import { guideWindowClosed, guideWindowOpened } from '@/store/guide/slice';
+
+import { useAppDispatch, useAppSelector } from './useStore';
+
+/** Reaches the next event on most channels, also late in the current block. */
+const NEXT_EVENT_LOOKAHEAD_SECONDS = 3 * GUIDE_BLOCK_SECONDS;
+
+const NO_CHANNELS: string[] = [];
+
+export interface GuideWindowStatus {
+  isLoading: boolean;
+  failure?: Failure;
+}
+
+/**
+ * Keeps `areas` loaded, in order, while the component is mounted. Read the events with the guide
+ * selectors. `areas` must be memoized, because a new array aborts the request in progress.
+ */
+export function useGuideWindow(areas: GuideArea[]): GuideWindowStatus {
+  const dispatch = useAppDispatch();
+  const id = useId();
+
+  useEffect(() => {
+    dispatch(guideWindowOpened({ id, areas }));
+  }, [dispatch, id, areas]);
+
+  useEffect(
+    () => () => {
+      dispatch(guideWindowClosed({ id }));
+    },
+    [dispatch, id],
+  );
+
+  return {
+    isLoading: useAppSelector(state => state.guide.windows[id]?.isLoading ?? true),
+    failure: useAppSelector(state => state.guide.windows[id]?.failure),
+  };
+}
+
+/** Loads what `selectCurrentEvent` and `selectNextEvent` need. Both arrays must be memoized. */
+export function useNowAndNextWindow(
+  visibleUuids: string[],
+  neighbourUuids: string[] = NO_CHANNELS,
+): GuideWindowStatus {
+  const start = useAppSelector(selectCurrentBlockStart);
+  const areas = useMemo(
+    () => [
+      { channelUuids: visibleUuids, start, stop: start + GUIDE_BLOCK_SECONDS },
+      { channelUuids: visibleUuids, start, stop: start + NEXT_EVENT_LOOKAHEAD_SECONDS },
+      { channelUuids: neighbourUuids, start, stop: start + GUIDE_BLOCK_SECONDS },
+    ],
+    [visibleUuids, neighbourUuids, start],
+  );
+  return useGuideWindow(areas);
+}

@@ -1,0 +1,50 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { sizes, spacing } from '@/themes';
+
+import { DetailHeader } from './DetailHeader';
+import { Screen } from './Screen';
+
+interface FormScreenProps {
+  title: string;
+  /** The result and the buttons. They stay above the keyboard unless the window is short. */
+  footer: ReactNode;
+}
+
+export function FormScreen({
+  title,
+  footer,
+  children,
+}: PropsWithChildren<FormScreenProps>): ReactNode {
+  const { isShort, isCompact } = useBreakpoint();
+  const isFooterPinned = isCompact && !isShort;
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const footerView = (
+    <View style={[styles.column, styles.footer, { paddingBottom }]}>{footer}</View>
+  );
+  return (
+    // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <Screen>
+        <View style={styles.column}>
+          <DetailHeader title={title} />
+        </View>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <View style={[styles.column, styles.fields]}>{children}</View>
+          {!isFooterPinned && footerView}
+        </ScrollView>
+        {isFooterPinned && footerView}
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  column: { width: '100%', maxWidth: sizes.formWidth, alignSelf: 'center' },
+  fields: { gap: spacing.lg, paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm },
+  footer: { gap: spacing.md, paddingHorizontal: sizes.gutter, paddingTop: spacing.md },
+});

@@ -1,0 +1,32 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { colors } from '@/themes';
+
+import { Screen } from './Screen';
+
+/**
+ * A screen whose `children` fill the window, or stand beside `detail` in a wide one. They stay
+ * mounted when the width changes, so rotation keeps their state.
+ */
+export function SplitView({
+  detail,
+  children,
+}: PropsWithChildren<{ detail: ReactNode }>): ReactNode {
+  const { isWide } = useBreakpoint();
+  return (
+    <Screen>
+      <View style={styles.panes}>
+        <View style={isWide ? styles.listPane : styles.fillingPane}>{children}</View>
+        {isWide && <View style={styles.fillingPane}>{detail}</View>}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  listPane: { width: 400, borderRightWidth: 1, borderRightColor: colors.divider },
+  fillingPane: { flex: 1 },
+});
