@@ -49,6 +49,10 @@ module.exports = defineConfig([
     plugins: { 'react-native': reactNativePlugin },
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       'react-native/no-color-literals': 'error',
       'react-native/no-unused-styles': 'error',

@@ -1,5 +1,9 @@
-import { type ActionCreatorWithPayload, createAction, createReducer } from '@reduxjs/toolkit';
-import type { Reducer } from '@reduxjs/toolkit';
+import {
+  type ActionCreatorWithPayload,
+  createAction,
+  createReducer,
+  type Reducer,
+} from '@reduxjs/toolkit';
 import { put, type SagaGenerator } from 'typed-redux-saga';
 
 import type { Failure } from '@/models/failure';

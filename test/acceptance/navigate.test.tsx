@@ -1,0 +1,20 @@
+import { openTab, renderApp, resizeWindow, TABLET_WINDOW } from '@test/support/renderApp';
+import { startTestServer } from '@test/support/startTestServer';
+import { screen } from '@testing-library/react-native';
+
+it('keeps the selected tab when the window becomes wide', async () => {
+  await renderApp({ server: await startTestServer() });
+  await openTab('Search');
+
+  resizeWindow(TABLET_WINDOW);
+
+  expect(screen.getByRole('tab', { name: 'Search' })).toBeSelected();
+});
+
+it('offers Settings in the navigation rail', async () => {
+  await renderApp({ server: await startTestServer(), window: TABLET_WINDOW });
+
+  await openTab('Settings');
+
+  expect(screen.getByRole('tab', { name: 'Settings' })).toBeSelected();
+});

@@ -1,0 +1,10 @@
+import { type StandInOptions, type StandInServer, startStandInServer } from '@test/standInServer';
+
+import { addCleanup } from './cleanup';
+
+/** Starts a stand-in that stops after the current test. */
+export async function startTestServer(options: StandInOptions = {}): Promise<StandInServer> {
+  const server = await startStandInServer(options);
+  addCleanup(() => server.stop());
+  return server;
+}
