@@ -6,7 +6,7 @@ import type { Recording, SeriesRule } from '@/models/recording';
 import type { ServerAddress } from '@/models/server';
 
 import { normalizeEpisode } from '../common/episodes';
-import { getGenreOfCategory } from '../common/genres';
+import { getGenreOfCodes } from '../common/genres';
 import { unescapePattern } from '../common/patterns';
 import { determineOutcome } from '../common/recordingOutcome';
 import { optionalFlag, optionalPositiveNumber, optionalText, parseRows } from '../common/responses';
@@ -14,6 +14,9 @@ import { resolveImageUrl } from '../http/urls';
 
 /** 3.x does not report the padding of an entry. */
 export const UNKNOWN_PADDING = { startEarlyMinutes: 0, endLateMinutes: 0 };
+
+/** An entry names its channel, and does not say which rule created it. */
+export type LegacyRecording = Omit<Recording, 'channelUuid'> & { isCreatedByRule: boolean };
 
 /** Ids are integers. The models use them as uuids. */
 const idSchema = z.union([z.number(), z.string().min(1)]).transform(String);
@@ -52,6 +55,7 @@ const entryRowSchema = z.object({
   channel: z.string().default(''),
   schedstate: z.string(),
   status: optionalText,
+  creator: optionalText,
   filesize: optionalPositiveNumber,
 });
 
@@ -83,12 +87,11 @@ export function parseEvents(body: string): EpgEvent[] {
     ...convertProgrammeFields(row),
     eventId: row.id,
     channelUuid: row.channelid,
-    genre: getGenreOfCategory(row.contenttype),
+    genre: getGenreOfCodes([row.contenttype ?? 0]),
   }));
 }
 
-/** An entry names its channel, so `channelUuid` is empty here. */
-export function parseRecordings(body: string): Recording[] {
+export function parseRecordings(body: string): LegacyRecording[] {
   return parseRows(body, entryRowSchema).map(row => {
     const entryState = {
       scheduleState: row.schedstate,
@@ -99,7 +102,7 @@ export function parseRecordings(body: string): Recording[] {
       ...convertProgrammeFields(row),
       ...determineOutcome(entryState, 'other'),
       uuid: row.id,
-      channelUuid: '',
+      isCreatedByRule: row.creator?.startsWith('Auto recording') ?? false,
       channelName: row.channel,
       padding: UNKNOWN_PADDING,
       paddedRange: { start: row.start, stop: row.end },

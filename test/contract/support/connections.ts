@@ -1,0 +1,72 @@
+import axios from 'axios';
+
+import type { ServerLogin } from '@/models/server';
+import { createTvServerConnector } from '@/services/tvheadend';
+import type { TvServerClient } from '@/services/tvheadend/TvServerClient';
+import { TEST_LOGINS } from '@dev/credentials';
+import {
+  startStandInServer,
+  type StandInOptions,
+  type StandInServer,
+  type StandInVersion,
+} from '@test/standInServer';
+
+export const API_VERSIONS: StandInVersion[] = ['4.0', '4.2', '4.3'];
+export const SUPPORTED_VERSIONS: StandInVersion[] = ['3.2', '3.4', ...API_VERSIONS];
+
+const http = axios.create({ proxy: false });
+
+export const connectTvServer = createTvServerConnector(http);
+
+export function buildLogin(
+  server: StandInServer,
+  overrides: Partial<ServerLogin> = {},
+): ServerLogin {
+  const { host, port } = server;
+  return { protocol: 'http', host, port, webRoot: '', ...TEST_LOGINS.admin, ...overrides };
+}
+
+const runningServers: StandInServer[] = [];
+
+afterEach(async () => {
+  const servers = runningServers.splice(0);
+  await Promise.all(servers.map(server => server.stop()));
+  expect(servers.flatMap(server => server.crashRequests)).toEqual([]);
+});
+
+/** Starts a stand-in that stops after the current test. */
+export async function startServer(options: StandInOptions = {}): Promise<StandInServer> {
+  const server = await startStandInServer(options);
+  runningServers.push(server);
+  return server;
+}
+
+/** Starts a stand-in and signs in. The requests of the sign-in are not in `server.requests`. */
+export async function startAndConnect(
+  options: StandInOptions = {},
+  login: Partial<ServerLogin> = {},
+): Promise<{ server: StandInServer; client: TvServerClient }> {
+  const server = await startServer(options);
+  const client = await connectTvServer(
+    buildLogin(server, { webRoot: options.webRoot ?? '', ...login }),
+  );
+  server.clearRequests();
+  return { server, client };
+}
+
+/** Requests `url` as a player or an image view does, and closes the response after its headers. */
+export async function requestStatus(
+  url: string,
+  headers?: Record<string, string>,
+): Promise<number> {
+  const controller = new AbortController();
+  const response = await http.get(url, {
+    headers,
+    responseType: 'stream',
+    signal: controller.signal,
+    validateStatus: null,
+  });
+  response.data.on('error', () => undefined);
+  controller.abort();
+  return response.status;
+}
