@@ -78,7 +78,7 @@ function formatNode({ params, version }: Call, { className, row }: IdNode): Row 
 
 export function loadNodes(call: Call): object {
   const nodes = parseListParam(call.params.uuid).flatMap(uuid => findNode(call, uuid) ?? []);
-  if (nodes.length === 0 && !isAtLeast(call.version, '4.2')) {
+  if (nodes.length === 0 && call.version === '4.0' && !call.params.uuid?.startsWith('[')) {
     throw new HttpError(404);
   }
   return { entries: nodes.map(node => formatNode(call, node)) };
@@ -92,7 +92,7 @@ function saveRecording(call: Call, recording: StandInRecording, changes: Recordi
   }
   // Saving the padding of a finished entry makes a later deletion hang a 4.0 server.
   if (call.version === '4.0' && grid !== 'upcoming' && changes.stop_extra !== undefined) {
-    simulateCrash(call);
+    simulateCrash(call.response);
   }
   recording.stopExtraMinutes = changes.stop_extra ?? recording.stopExtraMinutes;
   recording.playPositionSeconds = Math.trunc(

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { STREAMING, WEB } from '../auth/routeRights';
 import { issueTicket } from '../auth/tickets';
-import { HttpError, requireValue, type Call, type Route } from '../http/route';
+import { HttpError, requireRight, requireValue, type Call, type Route } from '../http/route';
 import { sendChannelStream, sendMuxStream } from '../media/liveStream';
 import { sendPlaylist } from '../media/playlist';
 import { sendRecordingFile } from '../media/recordingFile';
@@ -54,17 +54,21 @@ function sendPlayPlaylist(call: Call): void {
     .filter(Boolean)
     .join('&');
   const target = `${context.settings.webRoot}${path}${query && `?${query}`}`;
-  sendPlaylist(call, params.title ?? 'Tvheadend Stream', target);
+  sendPlaylist(call, [`#EXTINF:-1,${params.title ?? 'Tvheadend Stream'}`], target);
 }
 
+/** A playlist needs only the streaming right, even when the media in it needs more. */
 function createPlayRoute(route: Route): Route {
   return {
     path: `/play{/ticket}${route.path}`,
-    rights: route.rights,
-    handle: call =>
-      MEDIA_USER_AGENTS.test(call.request.get('User-Agent') ?? '')
-        ? route.handle(call)
-        : sendPlayPlaylist(call),
+    rights: STREAMING,
+    handle: call => {
+      if (!MEDIA_USER_AGENTS.test(call.request.get('User-Agent') ?? '')) {
+        return sendPlayPlaylist(call);
+      }
+      route.rights.forEach(right => requireRight(call, right));
+      return route.handle(call);
+    },
   };
 }
 

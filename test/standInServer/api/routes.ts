@@ -37,12 +37,13 @@ function handleLogin(call: Call): void {
   redirectToRoot(call);
 }
 
-function rejectUnknownEndpoint(): void {
+function rejectUnknownPath(): void {
   throw new HttpError(404);
 }
 
 /** The routes of 4.0, 4.2 and 4.3. */
 export const API_ROUTES: Route[] = [
+  { path: '/', rights: [], minVersion: '4.2', handle: redirectToVersionPage },
   { path: '/', rights: WEB, handle: redirectToVersionPage },
   { path: '/extjs.html', rights: WEB, handle: sendVersionPage },
   { path: '/login', rights: [], handle: handleLogin },
@@ -97,7 +98,7 @@ export const API_ROUTES: Route[] = [
   { path: '/api/status/connections', rights: ADMIN, handle: getConnections },
   { path: '/api/mpegts/mux/grid', rights: ADMIN, handle: getMuxGrid },
   { path: '/api/mpegts/network/grid', rights: ADMIN, handle: getNetworkGrid },
-  { path: '/api/*endpoint', rights: WEB, handle: rejectUnknownEndpoint },
 
   ...MEDIA_ROUTES,
+  { path: '/*path', rights: WEB, handle: rejectUnknownPath },
 ];

@@ -8,10 +8,14 @@ import { WEB } from '../auth/routeRights';
 import type { ServerContext } from '../context';
 import { LEGACY_ROUTES } from '../legacy/routes';
 import { isAtLeast } from '../versions';
+import { simulateCrash } from './crash';
 import { applyFaults } from './faults';
 import { hasWebRoot, recordRequests } from './recordRequests';
 import { sendErrorPage, sendRedirect } from './responses';
 import { createRouter, type Route } from './route';
+
+/** Matches a query such as `?name`, without an equals sign, which crashes 4.2. */
+const API_PARAM_WITHOUT_VALUE = /\/api\/[^?]*\?(.*&)?[^=&]+(&|$)/;
 
 const REDIRECT_TO_WEB_ROOT: Route = {
   path: '/{*path}',
@@ -59,6 +63,8 @@ function routeRequests(context: ServerContext): RequestHandler {
     const { version, webRoot } = context.settings;
     if (request.method === 'OPTIONS') {
       sendErrorPage(response, isAtLeast(version, '4.2') ? 200 : 400);
+    } else if (version === '4.2' && API_PARAM_WITHOUT_VALUE.test(request.url)) {
+      simulateCrash(response);
     } else if (hasWebRoot(request.url, webRoot)) {
       request.url = request.url.slice(webRoot.length);
       const router = isAtLeast(version, '4.0') ? apiRouter : legacyRouter;

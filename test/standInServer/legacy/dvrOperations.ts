@@ -65,7 +65,7 @@ const OPERATIONS: Record<string, Operation> = {
 export function applyDvrOperation(call: Call): object | void {
   const { uncheckedParam, apply } = requireValue(OPERATIONS[call.params.op ?? ''], 400);
   if (uncheckedParam && call.params[uncheckedParam] === undefined) {
-    return simulateCrash(call);
+    return simulateCrash(call.response);
   }
   apply(call);
   return { success: 1 };

@@ -73,7 +73,7 @@ function formatMux({ context, params, version }: Call, mux: StandInMux): Row {
 export function getMuxes(call: Call): object | void {
   const { context, params } = call;
   if (params.op === undefined) {
-    return simulateCrash(call);
+    return simulateCrash(call.response);
   }
   requireOperation(call, 'get');
   const adapters = getAdapterInputs(context);

@@ -21,7 +21,7 @@ export function streamChannel(call: Call): void {
   const channel = requireChannel(call);
   const hasNoService = context.settings.hasNoFreeTuner || channel.streamFailure !== undefined;
   if (params.mux === 'pass' && hasNoService && version !== '3.4') {
-    simulateCrash(call);
+    simulateCrash(response);
   } else if (params.mux === 'mpegts') {
     response.destroy();
   } else {
@@ -35,15 +35,21 @@ export function streamRecording(call: Call): Promise<void> {
 }
 
 /** The URL omits the web root, as it does on the real server. */
-function sendTicketPlaylist(call: Call, title: string, path: string): void {
-  sendPlaylist(call, title, `${path}?ticket=${issueTicket(call, path)}`);
+function sendTicketPlaylist(call: Call, tags: string[], path: string): void {
+  sendPlaylist(call, tags, `${path}?ticket=${issueTicket(call, path)}`);
 }
 
 export function sendChannelPlaylist(call: Call): void {
-  sendTicketPlaylist(call, requireChannel(call).name, `/stream/channelid/${call.params.id}`);
+  const tags = [`#EXTINF:-1,${requireChannel(call).name}`];
+  sendTicketPlaylist(call, tags, `/stream/channelid/${call.params.id}`);
 }
 
 export function sendRecordingPlaylist(call: Call): void {
-  const { title } = requireValue(findRecording(call, call.params.id), 400);
-  sendTicketPlaylist(call, title, `/dvrfile/${call.params.id}`);
+  const { title, start, stop } = requireValue(findRecording(call, call.params.id), 400);
+  const tags = [
+    `#EXTINF:${stop - start},${title}`,
+    `#EXT-X-TARGETDURATION:${stop - start}`,
+    '#EXT-X-STREAM-INF:PROGRAM-ID=1,BANDWIDTH=1',
+  ];
+  sendTicketPlaylist(call, tags, `/dvrfile/${call.params.id}`);
 }
