@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReduceMotion } from '@/hooks/useReduceMotion';
 import { useAppSelector } from '@/hooks/useStore';
 import type { Failure } from '@/models/failure';
+import { selectCastFailureCount } from '@/store/cast/selectors';
 import { colors, sizes, spacing } from '@/themes';
 import { describeFailure } from '@/utils/describeFailure';
 
@@ -43,17 +44,27 @@ export function showFailureToast(failure: Failure): void {
 }
 
 export function ToastHost(): ReactNode {
-  const { t } = useTranslation('errors');
+  const { t } = useTranslation(['errors', 'playSheet']);
   const isMotionReduced = useReduceMotion();
   const saveFailureCount = useAppSelector(state => state.lifecycle.saveFailureCount);
-
-  useEffect(() => {
-    if (saveFailureCount > 0) {
-      showToast({ tone: 'error', title: t('saveFailed.title'), message: t('saveFailed.message') });
-    }
-  }, [saveFailureCount, t]);
+  const castFailureCount = useAppSelector(selectCastFailureCount);
+  useErrorToast(saveFailureCount, t('saveFailed.title'), t('saveFailed.message'));
+  useErrorToast(
+    castFailureCount,
+    t('playSheet:castFailed.title'),
+    t('playSheet:castFailed.message'),
+  );
 
   return <FlashMessage position="top" animated={!isMotionReduced} MessageComponent={ToastView} />;
+}
+
+/** Shows the toast each time `failureCount` increases. */
+function useErrorToast(failureCount: number, title: string, message: string): void {
+  useEffect(() => {
+    if (failureCount > 0) {
+      showToast({ tone: 'error', title, message });
+    }
+  }, [failureCount, title, message]);
 }
 
 function ToastView({ message: { type, message, description } }: MessageComponentProps): ReactNode {

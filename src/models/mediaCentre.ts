@@ -10,6 +10,10 @@ export interface MediaCentreLogin extends MediaCentreAddress {
   password: string;
 }
 
+export interface MediaCentreDraft extends MediaCentreLogin {
+  name: string;
+}
+
 /** A saved media centre. Its password is in the secret store, under `id`. */
 export interface MediaCentre extends MediaCentreAddress {
   id: string;
@@ -25,6 +29,8 @@ export interface MediaCentreInfo {
 }
 
 export type MediaCentreFailureKind =
+  /** Refused by the app, because the stream URL would need the TV server's password. */
+  | 'serverHasPassword'
   | 'unreachable'
   | 'timeout'
   | 'auth'

@@ -1,16 +1,22 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
+import { castSlice } from './cast/slice';
 import { channelsReducer } from './channels/slice';
 import { connectionSlice } from './connection/slice';
 import { guideSlice } from './guide/slice';
 import { lifecycleSlice } from './lifecycle/slice';
+import { mediaCentresSlice } from './mediaCentres/slice';
+import { installedPlayersReducer, streamProfileList } from './playTargets/slice';
 import { preferencesSlice } from './preferences/slice';
 import { recordingsReducer } from './recordings/slice';
 import { activeServerChanged, serversSlice } from './servers/slice';
 import { settingsSlice } from './settings/slice';
 
 const deviceReducers = {
+  cast: castSlice.reducer,
+  installedPlayers: installedPlayersReducer,
   lifecycle: lifecycleSlice.reducer,
+  mediaCentres: mediaCentresSlice.reducer,
   servers: serversSlice.reducer,
   settings: settingsSlice.reducer,
 };
@@ -22,6 +28,7 @@ const serverReducers = {
   guide: guideSlice.reducer,
   preferences: preferencesSlice.reducer,
   recordings: recordingsReducer,
+  streamProfiles: streamProfileList.reducer,
 };
 
 const combinedReducer = combineReducers({ ...deviceReducers, ...serverReducers });

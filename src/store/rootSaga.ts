@@ -1,5 +1,6 @@
 import { put, type SagaGenerator, take, takeLatest } from 'typed-redux-saga';
 
+import { watchCast } from './cast/sagas';
 import { watchChannels } from './channels/sagas';
 import { maintainConnection } from './connection/sagas';
 import { getServices } from './context';
@@ -7,6 +8,8 @@ import { callDatabase, superviseSagas } from './effects';
 import { watchGuide } from './guide/sagas';
 import { runClock } from './lifecycle/sagas';
 import { startupCompleted, startupFailed, startupRetried } from './lifecycle/slice';
+import { mediaCentresRestored } from './mediaCentres/slice';
+import { watchInstalledPlayers, watchStreamProfiles } from './playTargets/sagas';
 import { watchPreferences } from './preferences/sagas';
 import { watchRecordings } from './recordings/sagas';
 import { activeServerChanged, serversRestored } from './servers/slice';
@@ -14,7 +17,7 @@ import { watchSettings } from './settings/sagas';
 import { settingsRestored } from './settings/slice';
 
 /** Run for the life of the app. */
-const DEVICE_SAGAS = [runClock, watchSettings];
+const DEVICE_SAGAS = [runClock, watchSettings, watchCast, watchInstalledPlayers];
 
 /** Run while a server is active. Cancelling them keeps a late response out of the next server. */
 const SERVER_SAGAS = [
@@ -22,6 +25,7 @@ const SERVER_SAGAS = [
   watchPreferences,
   watchChannels,
   watchGuide,
+  watchStreamProfiles,
   watchRecordings,
 ];
 
@@ -41,6 +45,9 @@ function* startApp(): SagaGenerator<void> {
   while (true) {
     try {
       yield* put(settingsRestored(yield* callDatabase(({ settings }) => settings.getSettings())));
+      yield* put(
+        mediaCentresRestored(yield* callDatabase(({ mediaCentres }) => mediaCentres.getAll())),
+      );
       yield* put(serversRestored(yield* callDatabase(({ servers }) => servers.getAll())));
       yield* put(activeServerChanged(yield* callDatabase(({ servers }) => servers.getActiveId())));
       yield* put(startupCompleted());

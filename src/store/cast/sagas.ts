@@ -1,0 +1,56 @@
+import { buffers, eventChannel } from 'redux-saga';
+import { call, put, type SagaGenerator, select, take, takeLatest } from 'typed-redux-saga';
+
+import type { CastEvent, CastService } from '@/services/cast/CastService';
+
+import { callServer } from '../connection/callServer';
+import { getServices } from '../context';
+import { selectCastSession } from './selectors';
+import {
+  castFailed,
+  castReceiverFound,
+  castRequested,
+  castStarted,
+  castStopRequested,
+} from './slice';
+
+export function* watchCast(): SagaGenerator<void> {
+  const { cast } = yield* getServices();
+  if (!cast) {
+    return;
+  }
+  yield* takeLatest([castRequested, castStopRequested, castFailed], applySession, cast);
+  yield* forwardCastEvents(cast);
+}
+
+function* forwardCastEvents(cast: CastService): SagaGenerator<void> {
+  const events = eventChannel<CastEvent>(emit => cast.subscribe(emit), buffers.expanding());
+  try {
+    cast.discover();
+    while (true) {
+      const event = yield* take(events);
+      yield* put(event.type === 'failed' ? castFailed() : castReceiverFound(event.receiver));
+    }
+  } finally {
+    events.close();
+  }
+}
+
+/** Makes the receiver match the store. Stopping after a failure releases the previous tuner. */
+function* applySession(cast: CastService): SagaGenerator<void> {
+  const session = yield* select(selectCastSession);
+  if (!session) {
+    yield* call(() => cast.stop());
+    return;
+  }
+  try {
+    const url = yield* callServer((client, signal) =>
+      client.streams.createExternalUrl(session.target, signal),
+    );
+    yield* call(() => cast.start(url));
+    yield* put(castStarted());
+  } catch {
+    // The error is not reported, because it can quote a URL that contains the password.
+    yield* put(castFailed());
+  }
+}

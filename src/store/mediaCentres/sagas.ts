@@ -1,0 +1,95 @@
+import { call, put, type SagaGenerator } from 'typed-redux-saga';
+
+import type {
+  MediaCentre,
+  MediaCentreDraft,
+  MediaCentreFailureKind,
+  MediaCentreInfo,
+  MediaCentreLogin,
+} from '@/models/mediaCentre';
+import type { StreamTarget } from '@/models/stream';
+import type { MediaCentreClient } from '@/services/mediaCentre/MediaCentreClient';
+import { MediaCentreError } from '@/services/mediaCentre/MediaCentreError';
+
+import { callServer } from '../connection/callServer';
+import { getServices } from '../context';
+import { callDatabase } from '../effects';
+import { getActiveServer } from '../servers/getActiveServer';
+import { mediaCentreDeleted, mediaCentreSaved } from './slice';
+
+/** A media centre's failure is returned and not thrown, because it is not a TV server failure. */
+export type MediaCentreResult<Value> =
+  { isSuccess: true; value: Value } | { isSuccess: false; failureKind: MediaCentreFailureKind };
+
+export function* getMediaCentrePassword(id: string): SagaGenerator<string> {
+  const { secrets } = yield* getServices();
+  return yield* call(() => secrets.getPassword(id));
+}
+
+/** Without `existingId`, adds a media centre. */
+export function* saveMediaCentre(
+  { password, ...fields }: MediaCentreDraft,
+  existingId?: string,
+): SagaGenerator<void> {
+  const { secrets, createUuid } = yield* getServices();
+  const mediaCentre = { ...fields, id: existingId ?? createUuid(), hasPassword: password !== '' };
+  const previousPassword = yield* getMediaCentrePassword(mediaCentre.id);
+  yield* call(() => secrets.setPassword(mediaCentre.id, password));
+  try {
+    yield* callDatabase(database => database.mediaCentres.save(mediaCentre));
+  } catch (error) {
+    yield* call(() => secrets.setPassword(mediaCentre.id, previousPassword));
+    throw error;
+  }
+  yield* put(mediaCentreSaved(mediaCentre));
+}
+
+export function* deleteMediaCentre(id: string): SagaGenerator<void> {
+  const { secrets } = yield* getServices();
+  yield* callDatabase(database => database.mediaCentres.delete(id));
+  yield* put(mediaCentreDeleted(id));
+  yield* call(() => secrets.setPassword(id, ''));
+}
+
+export function* testMediaCentre(
+  login: MediaCentreLogin,
+): SagaGenerator<MediaCentreResult<MediaCentreInfo>> {
+  return yield* callMediaCentre(client => client.getInfo(login));
+}
+
+export function* testSavedMediaCentre(
+  mediaCentre: MediaCentre,
+): SagaGenerator<MediaCentreResult<MediaCentreInfo>> {
+  return yield* testMediaCentre(yield* getLogin(mediaCentre));
+}
+
+/** Sends no request when the TV server has a password. */
+export function* playOnMediaCentre(
+  mediaCentre: MediaCentre,
+  target: StreamTarget,
+): SagaGenerator<MediaCentreResult<void>> {
+  if ((yield* getActiveServer()).hasPassword) {
+    return { isSuccess: false, failureKind: 'serverHasPassword' };
+  }
+  const url = yield* callServer(async client => client.streams.buildPlainUrl(target));
+  const login = yield* getLogin(mediaCentre);
+  return yield* callMediaCentre(client => client.playStream(login, url));
+}
+
+function* getLogin({ id, host, port, username }: MediaCentre): SagaGenerator<MediaCentreLogin> {
+  return { host, port, username, password: yield* getMediaCentrePassword(id) };
+}
+
+function* callMediaCentre<Value>(
+  operation: (client: MediaCentreClient) => Promise<Value>,
+): SagaGenerator<MediaCentreResult<Value>> {
+  const { mediaCentreClient } = yield* getServices();
+  try {
+    return { isSuccess: true, value: (yield* call(operation, mediaCentreClient)) as Value };
+  } catch (error) {
+    if (error instanceof MediaCentreError) {
+      return { isSuccess: false, failureKind: error.kind };
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,43 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { StreamProfile } from '@/models/stream';
+import type { ExternalPlayer } from '@/services/externalPlayers/ExternalPlayers';
+
+import type { RootState } from '../rootReducer';
+import { selectActiveServer, selectHasCapability } from '../servers/selectors';
+
+export function selectInstalledPlayers(state: RootState): ExternalPlayer[] {
+  return state.installedPlayers;
+}
+
+/** Undefined when none is chosen, or when the chosen one is no longer installed. */
+export function selectPreferredPlayer(state: RootState): ExternalPlayer | undefined {
+  return state.installedPlayers.find(({ id }) => id === state.settings.preferredPlayerId);
+}
+
+export const selectPlayersPreferredFirst = createSelector(
+  [selectInstalledPlayers, selectPreferredPlayer],
+  (players, preferredPlayer) =>
+    preferredPlayer
+      ? [preferredPlayer, ...players.filter(player => player !== preferredPlayer)]
+      : players,
+);
+
+export function selectStreamProfiles(state: RootState): StreamProfile[] {
+  return state.streamProfiles.items;
+}
+
+/** The profile from the server form while the server still has it, otherwise the server's own. */
+export function selectDefaultProfileName(state: RootState): string | undefined {
+  const profiles = selectStreamProfiles(state);
+  const savedName = selectActiveServer(state)?.defaultProfile;
+  if (profiles.length === 0 || profiles.some(({ name }) => name === savedName)) {
+    return savedName;
+  }
+  return profiles.find(({ isDefault }) => isDefault)?.name;
+}
+
+/** A shared link never contains the password, so a server with one must support tickets. */
+export function selectCanShare(state: RootState): boolean {
+  return !selectActiveServer(state)?.hasPassword || selectHasCapability(state, 'streamTickets');
+}
