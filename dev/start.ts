@@ -11,6 +11,8 @@ import type { DemoServerSetup, DemoSetup } from './demoSetup';
 import { spawnExpo } from './host/spawnExpo';
 import { startCorsProxy } from './host/startCorsProxy';
 
+const PARENT_POLL_INTERVAL_MS = 1000;
+
 async function serveDemoServer(listenHost: string): Promise<DemoServerSetup> {
   const standIn = await startStandInServer({ version: '4.3', data: createDemoData(new Date()) });
   startDemoLog(text => standIn.emitLogLine(text));
@@ -41,6 +43,19 @@ async function serveMediaCentre(listenHost: string): Promise<number> {
   return port;
 }
 
+function listenForShutdown(onShutdown: () => void): void {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, onShutdown);
+  }
+  // npm forwards a signal only to the shell that runs the script, which exits without its child.
+  const parentProcessId = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentProcessId) {
+      onShutdown();
+    }
+  }, PARENT_POLL_INTERVAL_MS);
+}
+
 async function startDevEnvironment(): Promise<void> {
   const { values: options } = parseArgs({
     options: { port: { type: 'string', default: '8081' }, lan: { type: 'boolean' } },
@@ -63,9 +78,7 @@ async function startDevEnvironment(): Promise<void> {
   );
   // The other servers run in this process and end with it.
   metro.on('exit', exitCode => process.exit(exitCode ?? 0));
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => metro.kill('SIGTERM'));
-  }
+  listenForShutdown(() => metro.kill());
 }
 
 startDevEnvironment().catch((error: Error) => {
