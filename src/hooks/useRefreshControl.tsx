@@ -7,7 +7,7 @@ import { colors } from '@/themes';
 
 import { useAppDispatch } from './useStore';
 
-interface Refresh {
+export interface Refresh {
   /** For a Retry button. */
   refresh(): void;
   /** For the `refreshControl` prop of a list. */

@@ -45,6 +45,15 @@ export function hasEnded(range: TimeRange, nowSeconds: number): boolean {
   return range.stop <= nowSeconds;
 }
 
+export type EventPhase = 'upcoming' | 'running' | 'ended';
+
+export function getEventPhase(range: TimeRange, nowSeconds: number): EventPhase {
+  if (hasEnded(range, nowSeconds)) {
+    return 'ended';
+  }
+  return isRunning(range, nowSeconds) ? 'running' : 'upcoming';
+}
+
 export function isOverlapping(first: TimeRange, second: TimeRange): boolean {
   return first.start < second.stop && second.start < first.stop;
 }

@@ -9,6 +9,7 @@ import { mediaCentresSlice } from './mediaCentres/slice';
 import { installedPlayersReducer, streamProfileList } from './playTargets/slice';
 import { preferencesSlice } from './preferences/slice';
 import { recordingsReducer } from './recordings/slice';
+import { searchSlice } from './search/slice';
 import { activeServerChanged, serversSlice } from './servers/slice';
 import { settingsSlice } from './settings/slice';
 
@@ -28,6 +29,7 @@ const serverReducers = {
   guide: guideSlice.reducer,
   preferences: preferencesSlice.reducer,
   recordings: recordingsReducer,
+  search: searchSlice.reducer,
   streamProfiles: streamProfileList.reducer,
 };
 

@@ -12,6 +12,7 @@ import { mediaCentresRestored } from './mediaCentres/slice';
 import { watchInstalledPlayers, watchStreamProfiles } from './playTargets/sagas';
 import { watchPreferences } from './preferences/sagas';
 import { watchRecordings } from './recordings/sagas';
+import { watchEventQueries } from './search/sagas';
 import { activeServerChanged, serversRestored } from './servers/slice';
 import { watchSettings } from './settings/sagas';
 import { settingsRestored } from './settings/slice';
@@ -25,6 +26,7 @@ const SERVER_SAGAS = [
   watchPreferences,
   watchChannels,
   watchGuide,
+  watchEventQueries,
   watchStreamProfiles,
   watchRecordings,
 ];

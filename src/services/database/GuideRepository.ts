@@ -94,6 +94,28 @@ export class GuideRepository {
     );
   }
 
+  /** Like `searchTitles`, for the events whose whole title is `title`. */
+  getEventsByTitle(
+    serverId: string,
+    title: string,
+    nowSeconds: number,
+    limit: number,
+  ): Promise<EpgEvent[]> {
+    return this.database.queryDocuments(
+      `SELECT data FROM guide_events
+       WHERE server_id = ? AND stop > ? AND search_title = ? ORDER BY start LIMIT ?`,
+      [serverId, nowSeconds, normalizeSearchText(title), limit],
+    );
+  }
+
+  getRunningEvents(serverId: string, nowSeconds: number, limit: number): Promise<EpgEvent[]> {
+    return this.database.queryDocuments(
+      `SELECT data FROM guide_events
+       WHERE server_id = ? AND stop > ? AND start <= ? ORDER BY start LIMIT ?`,
+      [serverId, nowSeconds, nowSeconds, limit],
+    );
+  }
+
   /** Removes ended events, and everything on channels other than `channelUuids`. */
   prune(serverId: string, channelUuids: string[], nowSeconds: number): Promise<void> {
     const isUnknownChannel = 'channel_uuid NOT IN (SELECT value FROM json_each(?))';

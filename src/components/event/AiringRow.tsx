@@ -1,0 +1,59 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppSelector } from '@/hooks/useStore';
+import type { EpgEvent } from '@/models/epgEvent';
+import { selectChannel } from '@/store/channels/selectors';
+import { colors, sizes, spacing } from '@/themes';
+import { joinDetails } from '@/utils/text';
+
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+
+export const AIRING_ROW_HEIGHT = 62;
+
+/** One airing, which opens its Event detail. `children` are the action beside it. */
+export function AiringRow({ event, children }: PropsWithChildren<{ event: EpgEvent }>): ReactNode {
+  const navigation = useNavigation();
+  const { formatDayAndTime } = useFormatters();
+  const channelName = useAppSelector(state => selectChannel(state, event.channelUuid)?.name);
+  const time = formatDayAndTime(event.start);
+  const details = joinDetails(channelName, event.episode, event.subtitle);
+  return (
+    <View role="listitem" style={styles.row}>
+      <Touchable
+        label={joinDetails(time, details)}
+        // `navigate` would replace the event of an Event detail screen instead of adding a screen.
+        onPress={() => navigation.dispatch(StackActions.push('EventDetail', { event }))}
+        style={styles.text}
+      >
+        <AppText variant="rowTitle" isTabular>
+          {time}
+        </AppText>
+        <AppText variant="caption" color="textMuted" numberOfLines={2}>
+          {details}
+        </AppText>
+      </Touchable>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: sizes.gutter,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  text: {
+    flex: 1,
+    minHeight: AIRING_ROW_HEIGHT,
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+  },
+});

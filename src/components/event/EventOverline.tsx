@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppSelector } from '@/hooks/useStore';
+import { type EpgEvent, getEventPhase } from '@/models/epgEvent';
+import { selectNowSeconds } from '@/store/lifecycle/selectors';
+import { selectEventRecording } from '@/store/recordings/selectors';
+import { spacing } from '@/themes';
+import { formatDuration } from '@/utils/formatters';
+import { joinDetails } from '@/utils/text';
+
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { RecordingBadge } from '../RecordingIndicator';
+
+interface EventOverlineProps {
+  event: EpgEvent;
+  channel: { name: string } | undefined;
+}
+
+/** The state badge and the channel and time line above a title. It follows the clock by itself. */
+export function EventOverline({ event, channel }: EventOverlineProps): ReactNode {
+  const { t } = useTranslation(['common', 'events']);
+  const { formatDayAndTime, formatTime, formatTimeRange } = useFormatters();
+  const phase = useAppSelector(state => getEventPhase(event, selectNowSeconds(state)));
+  const recordingStatus = useAppSelector(state => selectEventRecording(state, event)?.status);
+  const duration = useAppSelector(state =>
+    formatDuration(event.stop - (phase === 'running' ? selectNowSeconds(state) : event.start)),
+  );
+  const times =
+    phase === 'running'
+      ? joinDetails(formatTimeRange(event), t('timeLeft', { duration }))
+      : joinDetails(`${formatDayAndTime(event.start)} – ${formatTime(event.stop)}`, duration);
+  return (
+    <View style={styles.overline}>
+      <RecordingBadge status={recordingStatus} />
+      {!recordingStatus && phase === 'running' && <Badge title={t('live')} tone="live" />}
+      {!recordingStatus && phase === 'ended' && <Badge title={t('events:ended')} />}
+      <AppText variant="overline" color="textMuted" isTabular style={styles.details}>
+        {joinDetails(channel?.name, times)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overline: { minHeight: 18, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  details: { flex: 1 },
+});

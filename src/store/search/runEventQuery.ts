@@ -1,0 +1,74 @@
+import { type SagaGenerator, select } from 'typed-redux-saga';
+
+import { MAX_RESULT_COUNT, MAX_RUNNING_EVENT_COUNT } from '@/configs/search';
+import type { EpgEvent } from '@/models/epgEvent';
+import type { EventQuery, EventQueryResult } from '@/models/eventQuery';
+import type { GuideRepository } from '@/services/database/GuideRepository';
+import type { GuideClient } from '@/services/tvheadend/TvServerClient';
+import { getNowSeconds } from '@/utils/time';
+
+import { callServer } from '../connection/callServer';
+import { selectIsOffline } from '../connection/selectors';
+import { callCache } from '../effects';
+import { getActiveServer } from '../servers/getActiveServer';
+
+/** Asks the server, or the cache while offline. Throws the server's error when neither answers. */
+export function* runEventQuery(query: EventQuery): SagaGenerator<EventQueryResult> {
+  const maxCount = query.kind === 'running' ? MAX_RUNNING_EVENT_COUNT : MAX_RESULT_COUNT;
+
+  function createResult(events: EpgEvent[], isFromCache: boolean): EventQueryResult {
+    const isTruncated = events.length >= maxCount;
+    return { query, events, isTruncated, isFromCache };
+  }
+
+  try {
+    const events = yield* callServer(({ guide }, signal) =>
+      requestEvents(guide, query, maxCount, signal),
+    );
+    return createResult(events, false);
+  } catch (error) {
+    const { id } = yield* getActiveServer();
+    const events = (yield* select(selectIsOffline))
+      ? yield* callCache(({ guide }) => readCachedEvents(guide, id, query, maxCount))
+      : undefined;
+    if (!events) {
+      throw error;
+    }
+    return createResult(events, true);
+  }
+}
+
+function requestEvents(
+  guide: GuideClient,
+  query: EventQuery,
+  limit: number,
+  signal: AbortSignal,
+): Promise<EpgEvent[]> {
+  switch (query.kind) {
+    case 'search': {
+      const scope = query.includesDescriptions ? 'titleAndDescription' : 'title';
+      return guide.searchEvents({ text: query.text, scope, limit }, signal);
+    }
+    case 'airings':
+      return guide.searchEvents({ text: query.title, scope: 'exactTitle', limit }, signal);
+    case 'running':
+      return guide.getRunningEvents(limit, signal);
+  }
+}
+
+function readCachedEvents(
+  guide: GuideRepository,
+  serverId: string,
+  query: EventQuery,
+  limit: number,
+): Promise<EpgEvent[]> {
+  const nowSeconds = getNowSeconds();
+  switch (query.kind) {
+    case 'search':
+      return guide.searchTitles(serverId, query.text, nowSeconds, limit);
+    case 'airings':
+      return guide.getEventsByTitle(serverId, query.title, nowSeconds, limit);
+    case 'running':
+      return guide.getRunningEvents(serverId, nowSeconds, limit);
+  }
+}

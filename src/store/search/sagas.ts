@@ -1,0 +1,64 @@
+import type { Action, ActionCreatorWithPayload } from '@reduxjs/toolkit';
+import {
+  call,
+  cancel,
+  delay,
+  fork,
+  put,
+  race,
+  type SagaGenerator,
+  take,
+  takeEvery,
+} from 'typed-redux-saga';
+
+import type { EventQuery } from '@/models/eventQuery';
+
+import { convertError } from '../connection/callServer';
+import { serverConnected } from '../connection/slice';
+import { appForegrounded } from '../lifecycle/slice';
+import { runEventQuery } from './runEventQuery';
+import {
+  queryClosed,
+  queryFailed,
+  queryOpened,
+  queryRefreshRequested,
+  querySucceeded,
+} from './slice';
+
+type QueryRequest = ReturnType<typeof queryOpened>['payload'];
+
+export function* watchEventQueries(): SagaGenerator<void> {
+  yield* takeEvery(queryOpened, runUntilSuperseded);
+}
+
+function* runUntilSuperseded({ payload }: ReturnType<typeof queryOpened>): SagaGenerator<void> {
+  yield* race([
+    call(keepQueryLoaded, payload),
+    take([matchQueryAction(queryOpened, payload.id), matchQueryAction(queryClosed, payload.id)]),
+  ]);
+}
+
+function* keepQueryLoaded({ id, query, debounceMs }: QueryRequest): SagaGenerator<void> {
+  const isRefreshRequest = matchQueryAction(queryRefreshRequested, id);
+  yield* race([delay(debounceMs), take(isRefreshRequest)]);
+  while (true) {
+    const task = yield* fork(loadQuery, id, query);
+    yield* take([isRefreshRequest, serverConnected.type, appForegrounded.type]);
+    yield* cancel(task);
+  }
+}
+
+function* loadQuery(id: string, query: EventQuery): SagaGenerator<void> {
+  try {
+    yield* put(querySucceeded({ id, result: yield* runEventQuery(query) }));
+  } catch (error) {
+    yield* put(queryFailed({ id, query, failure: yield* convertError(error) }));
+  }
+}
+
+function matchQueryAction<Payload extends { id: string }>(
+  actionCreator: ActionCreatorWithPayload<Payload>,
+  id: string,
+): (action: Action) => boolean {
+  return action => actionCreator.match(action) && action.payload.id === id;
+}
