@@ -12,6 +12,11 @@ import type { StandInRecording } from '../types';
 import { formatRowIcon } from './channels';
 import { LEGACY_ROW_LIMIT } from './epg';
 
+/** The creator is the only sign that a rule created the entry. */
+function formatCreator({ owner = '', seriesRuleUuid }: StandInRecording): string {
+  return seriesRuleUuid ? `Auto recording by: ${owner}` : owner;
+}
+
 function formatRecording({ context, version }: Call, recording: StandInRecording): Row {
   const id = context.legacyIds.recordings.getId(recording.uuid);
   const channel = findChannel(context, recording.channelUuid);
@@ -28,7 +33,7 @@ function formatRecording({ context, version }: Call, recording: StandInRecording
     start: recording.start,
     end: recording.stop,
     duration: recording.stop - recording.start,
-    creator: recording.owner ?? '',
+    creator: formatCreator(recording),
     pri: 'normal',
     status: status.text,
     schedstate: status.scheduleStatus,
