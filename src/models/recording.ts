@@ -1,4 +1,4 @@
-import type { Genre, TimeRange } from './epgEvent';
+import { type EpgEvent, type Genre, isOverlapping, type TimeRange } from './epgEvent';
 
 export type RecordingStatus = 'scheduled' | 'recording' | 'completed' | 'failed' | 'missed';
 
@@ -56,4 +56,38 @@ export interface SeriesRule {
 
 export function isUpcoming({ status }: Recording): boolean {
   return status === 'scheduled' || status === 'recording';
+}
+
+export const UNWATCHED: WatchState = { positionSeconds: 0, isWatched: false };
+
+/** A running recording, and a failed one that has a file, can be played too. */
+export function isPlayable({ status, filesize }: Recording): boolean {
+  return status === 'recording' || (status !== 'scheduled' && filesize !== undefined);
+}
+
+/** The planned length of the file. That of a stopped recording is shorter. */
+export function getRecordedSeconds({ paddedRange }: Recording): number {
+  return paddedRange.stop - paddedRange.start;
+}
+
+/** Servers before 4.0 give no event id, and a reloaded guide has new ones. */
+export function isRecordingOfEvent(recording: Recording, event: EpgEvent): boolean {
+  return (
+    recording.channelUuid === event.channelUuid &&
+    ((recording.eventId === event.eventId && isOverlapping(recording, event)) ||
+      (recording.start === event.start && recording.stop === event.stop))
+  );
+}
+
+export function isRuleOfEvent(rule: SeriesRule, event: EpgEvent): boolean {
+  return (
+    rule.isEnabled &&
+    rule.title.toLowerCase() === event.title.toLowerCase() &&
+    (rule.channelUuid === undefined || rule.channelUuid === event.channelUuid)
+  );
+}
+
+/** The time at which the server is due to start or to finish an upcoming recording. */
+export function getNextTransitionTime({ status, paddedRange }: Recording): number {
+  return status === 'scheduled' ? paddedRange.start : paddedRange.stop;
 }

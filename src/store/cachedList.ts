@@ -2,8 +2,10 @@ import {
   type ActionCreatorWithPayload,
   createAction,
   createReducer,
+  original,
   type Reducer,
 } from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
 import { put, type SagaGenerator } from 'typed-redux-saga';
 
 import type { Failure } from '@/models/failure';
@@ -35,10 +37,14 @@ export interface CachedList<Item> {
   save(list: FetchedList<Item>): SagaGenerator<void>;
 }
 
-/** `name` is the key in the database, so changing it discards the cached copy. */
+/**
+ * `name` is the key in the database, so changing it discards the cached copy. With `getKey`, a
+ * refresh keeps the identity of unchanged items, and of an unchanged list, so nothing re-renders.
+ */
 export function createCachedList<Item>(
   name: string,
   fetchItems: (client: TvServerClient, signal: AbortSignal) => Promise<Item[]>,
+  getKey?: (item: Item) => string,
 ): CachedList<Item> {
   const refreshStarted = createAction(`${name}/refreshStarted`);
   const refreshFailed = createAction<Failure>(`${name}/refreshFailed`);
@@ -54,7 +60,14 @@ export function createCachedList<Item>(
         state.isRefreshing = false;
         state.failure = payload;
       })
-      .addCase(received, (_state, { payload }) => ({ ...payload, isRefreshing: false })),
+      .addCase(received, (state, { payload: { items, fetchTime } }) => {
+        const previous = original<CachedListState<Item>>(state);
+        return {
+          items: getKey ? reuseEqualItems(previous.items, items, getKey) : items,
+          fetchTime,
+          isRefreshing: false,
+        };
+      }),
   );
 
   function* restore(): SagaGenerator<void> {
@@ -82,4 +95,20 @@ export function createCachedList<Item>(
   }
 
   return { reducer, received, restore, refresh, save };
+}
+
+function reuseEqualItems<Item>(
+  previousItems: Item[],
+  nextItems: Item[],
+  getKey: (item: Item) => string,
+): Item[] {
+  const previousByKey = new Map(previousItems.map(item => [getKey(item), item]));
+  const items = nextItems.map(item => {
+    const previous = previousByKey.get(getKey(item));
+    return previous && isEqual(previous, item) ? previous : item;
+  });
+  const isUnchanged =
+    items.length === previousItems.length &&
+    items.every((item, index) => item === previousItems[index]);
+  return isUnchanged ? previousItems : items;
 }

@@ -54,6 +54,8 @@ export interface ManualRecording extends TimeRange {
 export interface RecordingClient {
   /** All states. Omits recordings that a user deleted. */
   getRecordings(signal?: AbortSignal): Promise<Recording[]>;
+  /** The scheduled and the running ones. */
+  getUpcomingRecordings(signal?: AbortSignal): Promise<Recording[]>;
   getRecording(uuid: string, signal?: AbortSignal): Promise<Recording | undefined>;
   /** The padding that the server gives to a new recording, as far as this user may read it. */
   getDefaultPadding(signal?: AbortSignal): Promise<RecordingPadding>;

@@ -1,31 +1,93 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { type EpgEvent, isOverlapping } from '@/models/epgEvent';
-import { isUpcoming, type Recording } from '@/models/recording';
+import { type EpgEvent, hasEnded, isRunning } from '@/models/epgEvent';
+import {
+  isRecordingOfEvent,
+  isRuleOfEvent,
+  isUpcoming,
+  type Recording,
+  type SeriesRule,
+  UNWATCHED,
+  type WatchState,
+} from '@/models/recording';
 
+import type { CachedListState } from '../cachedList';
+import { selectNowSeconds } from '../lifecycle/selectors';
 import type { RootState } from '../rootReducer';
+import type { DeviceWatchStates } from './slice';
+
+export function selectRecordingList(state: RootState): CachedListState<Recording> {
+  return state.recordings.list;
+}
 
 export function selectRecordings(state: RootState): Recording[] {
   return state.recordings.list.items;
 }
 
+export const selectRecordingsByUuid = createSelector(
+  [selectRecordings],
+  recordings => new Map(recordings.map(recording => [recording.uuid, recording])),
+);
+
 export function selectRecording(state: RootState, uuid: string): Recording | undefined {
-  return selectRecordings(state).find(recording => recording.uuid === uuid);
+  return selectRecordingsByUuid(state).get(uuid);
 }
 
-const selectUpcomingByChannel = createSelector([selectRecordings], recordings => {
+export const selectUpcomingRecordings = createSelector([selectRecordings], recordings =>
+  recordings.filter(isUpcoming),
+);
+
+const selectUpcomingByChannel = createSelector([selectUpcomingRecordings], recordings => {
   const recordingsByChannel: Record<string, Recording[]> = {};
-  for (const recording of recordings.filter(isUpcoming)) {
+  for (const recording of recordings) {
     (recordingsByChannel[recording.channelUuid] ??= []).push(recording);
   }
   return recordingsByChannel;
 });
 
-/** Returns the scheduled or running recording of `event`. Servers before 4.0 give no event id. */
+/** Returns the scheduled or running recording of `event`. A cached one expires at its end. */
 export function selectEventRecording(state: RootState, event: EpgEvent): Recording | undefined {
   return selectUpcomingByChannel(state)[event.channelUuid]?.find(
     recording =>
-      (recording.eventId === event.eventId && isOverlapping(recording, event)) ||
-      (recording.start === event.start && recording.stop === event.stop),
+      isRecordingOfEvent(recording, event) &&
+      !hasEnded(recording.paddedRange, selectNowSeconds(state)),
+  );
+}
+
+/** Returns the recording that covers the present on a channel, with or without an event. */
+export function selectChannelRecording(
+  state: RootState,
+  channelUuid: string,
+): Recording | undefined {
+  const nowSeconds = selectNowSeconds(state);
+  return selectUpcomingByChannel(state)[channelUuid]?.find(recording =>
+    isRunning(recording.paddedRange, nowSeconds),
+  );
+}
+
+export function selectSeriesRuleList(state: RootState): CachedListState<SeriesRule> {
+  return state.recordings.seriesRules;
+}
+
+export function selectSeriesRules(state: RootState): SeriesRule[] {
+  return state.recordings.seriesRules.items;
+}
+
+export function selectEventSeriesRule(state: RootState, event: EpgEvent): SeriesRule | undefined {
+  const ruleUuid = selectEventRecording(state, event)?.seriesRuleUuid;
+  return selectSeriesRules(state).find(
+    rule => rule.uuid === ruleUuid || isRuleOfEvent(rule, event),
+  );
+}
+
+export function selectDeviceWatchStates(state: RootState): DeviceWatchStates {
+  return state.recordings.deviceWatchStates;
+}
+
+export function selectWatchState(state: RootState, recordingUuid: string): WatchState {
+  return (
+    selectDeviceWatchStates(state)[recordingUuid] ??
+    selectRecording(state, recordingUuid)?.watchState ??
+    UNWATCHED
   );
 }

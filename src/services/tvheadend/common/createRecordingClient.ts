@@ -28,6 +28,7 @@ export function createRecordingClient(gateway: DvrGateway): RecordingClient {
 
   return {
     getRecordings: gateway.getRecordings,
+    getUpcomingRecordings: gateway.getUpcomingRecordings,
     getRecording: gateway.getRecording,
     getDefaultPadding: gateway.getDefaultPadding,
     getSeriesRules: async signal => (await gateway.getSeriesRules(signal)).map(omitSeriesLink),

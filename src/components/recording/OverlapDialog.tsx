@@ -1,0 +1,128 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppSelector } from '@/hooks/useStore';
+import type { EpgEvent } from '@/models/epgEvent';
+import type { Recording } from '@/models/recording';
+import { selectChannel } from '@/store/channels/selectors';
+import type { OverlapCheck } from '@/store/recordings/checkOverlaps';
+import { colors, sizes, spacing } from '@/themes';
+import { formatTitle } from '@/utils/formatters';
+import { joinDetails } from '@/utils/text';
+
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { DialogHeading } from '../dialogs/DialogHeading';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { RecordingIndicator } from '../RecordingIndicator';
+import { SectionLabel } from '../SectionLabel';
+
+interface OverlapDialogProps {
+  event: EpgEvent;
+  check: OverlapCheck;
+  /** Receives the airing to record. */
+  onClose: (airing?: EpgEvent) => void;
+}
+
+/** Informs and does not block, because the app cannot know how many tuners are free. */
+export function OverlapDialog({
+  event,
+  check: { overlaps, freeAiring },
+  onClose,
+}: OverlapDialogProps): ReactNode {
+  const { t } = useTranslation(['recordings', 'common']);
+  const { formatTimeRange } = useFormatters();
+  return (
+    <>
+      <DialogHeading
+        title={t('overlap.title', { count: overlaps.length })}
+        message={t('overlap.message', { title: formatTitle(event), time: formatTimeRange(event) })}
+      />
+      {overlaps.map(recording => (
+        <OverlapRow key={recording.uuid} recording={recording} />
+      ))}
+      {freeAiring && <Suggestion airing={freeAiring} onPress={() => onClose(freeAiring)} />}
+      <View style={styles.buttons}>
+        <Button title={t('common:cancel')} onPress={() => onClose()} style={styles.button} />
+        <Button
+          title={t('overlap.recordAnyway')}
+          variant="primary"
+          onPress={() => onClose(event)}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+}
+
+function OverlapRow({ recording }: { recording: Recording }): ReactNode {
+  const { t } = useTranslation('recordings');
+  const { formatTimeRange } = useFormatters();
+  const { startEarlyMinutes, endLateMinutes } = recording.padding;
+  return (
+    <View accessible style={styles.row}>
+      <View style={styles.indicator}>
+        <RecordingIndicator status={recording.status} />
+      </View>
+      <View style={styles.text}>
+        <AppText variant="rowTitle">{formatTitle(recording)}</AppText>
+        <AppText variant="caption" color="textMuted" isTabular>
+          {joinDetails(
+            recording.channelName,
+            formatTimeRange(recording),
+            startEarlyMinutes > 0 && t('padding.early', { minutes: startEarlyMinutes }),
+            endLateMinutes > 0 && t('padding.late', { minutes: endLateMinutes }),
+          )}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+function Suggestion({ airing, onPress }: { airing: EpgEvent; onPress: () => void }): ReactNode {
+  const { t } = useTranslation('recordings');
+  const { formatDayAndTime } = useFormatters();
+  const channelName = useAppSelector(state => selectChannel(state, airing.channelUuid)?.name);
+  return (
+    <>
+      <SectionLabel title={t('overlap.suggestion')} />
+      <ListRow
+        icon="calendar-check"
+        title={t('overlap.recordInstead', { time: formatDayAndTime(airing.start) })}
+        caption={joinDetails(channelName, airing.episode, airing.subtitle)}
+        trailing={<Icon name="chevron-right" size={18} color="textMuted" />}
+        onPress={onPress}
+        style={styles.suggestion}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: spacing.sm,
+  },
+  indicator: { width: spacing.lg, alignItems: 'center' },
+  text: { flex: 1 },
+  suggestion: {
+    marginHorizontal: sizes.gutter,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: sizes.radius,
+  },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingHorizontal: sizes.gutter,
+    paddingTop: spacing.lg,
+  },
+  button: { flexGrow: 1, minWidth: '40%' },
+});

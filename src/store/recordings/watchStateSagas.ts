@@ -1,0 +1,68 @@
+import isEqual from 'fast-deep-equal';
+import { put, type SagaGenerator, select, takeEvery } from 'typed-redux-saga';
+
+import type { Recording, WatchState } from '@/models/recording';
+
+import { callServer, convertError } from '../connection/callServer';
+import { callCache } from '../effects';
+import { saveInBackground } from '../lifecycle/sagas';
+import { getActiveServer } from '../servers/getActiveServer';
+import { selectHasCapability } from '../servers/selectors';
+import { storeRecording } from './listUpdates';
+import { selectDeviceWatchStates, selectRecordingsByUuid } from './selectors';
+import { deviceWatchStateDiscarded, watchStateChanged, watchStatesRestored } from './slice';
+
+export function* persistWatchStates(): SagaGenerator<void> {
+  yield* takeEvery(watchStateChanged, saveWatchState);
+  const { id } = yield* getActiveServer();
+  const stored = yield* callCache(database => database.watchStates.getAll(id));
+  yield* put(watchStatesRestored(stored ?? {}));
+}
+
+/**
+ * Discards the device's state of each recording that, since `previousByUuid`, was deleted or was
+ * played by another client.
+ */
+export function* discardOutdatedWatchStates(
+  previousByUuid: Map<string, Recording>,
+): SagaGenerator<void> {
+  const currentByUuid = yield* select(selectRecordingsByUuid);
+  for (const uuid of Object.keys(yield* select(selectDeviceWatchStates))) {
+    const previous = previousByUuid.get(uuid);
+    const current = currentByUuid.get(uuid);
+    if (previous && (!current || !isEqual(previous.watchState, current.watchState))) {
+      yield* discardDeviceWatchState(uuid);
+    }
+  }
+}
+
+export function* discardDeviceWatchState(recordingUuid: string): SagaGenerator<void> {
+  const { id } = yield* getActiveServer();
+  yield* put(deviceWatchStateDiscarded(recordingUuid));
+  yield* callCache(database => database.watchStates.delete(id, recordingUuid));
+}
+
+/** The device holds the state until the server confirms it, which some servers never do. */
+function* saveWatchState({ payload }: ReturnType<typeof watchStateChanged>): SagaGenerator<void> {
+  const { recordingUuid, watchState } = payload;
+  const { id } = yield* getActiveServer();
+  yield* saveInBackground(database => database.watchStates.save(id, recordingUuid, watchState));
+  if (yield* select(selectHasCapability, 'watchState')) {
+    yield* uploadWatchState(recordingUuid, watchState);
+  }
+}
+
+function* uploadWatchState(recordingUuid: string, watchState: WatchState): SagaGenerator<void> {
+  try {
+    const recording = yield* callServer((client, signal) =>
+      client.recordings.saveWatchState(recordingUuid, watchState, signal),
+    );
+    yield* storeRecording(recordingUuid, recording);
+    const isLatest = (yield* select(selectDeviceWatchStates))[recordingUuid] === watchState;
+    if (isLatest) {
+      yield* discardDeviceWatchState(recordingUuid);
+    }
+  } catch (error) {
+    yield* convertError(error);
+  }
+}
