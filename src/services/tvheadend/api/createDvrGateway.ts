@@ -39,7 +39,7 @@ export function createDvrGateway(session: HttpSession, apiLevel: number): DvrGat
     parameters: RequestParameters,
     signal?: AbortSignal,
   ): Promise<string> {
-    return session.post(`/api/${path}`, parameters, { signal });
+    return session.write(`/api/${path}`, parameters, { signal });
   }
 
   const gateway: DvrGateway = {

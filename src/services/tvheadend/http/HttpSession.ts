@@ -18,9 +18,16 @@ const MAX_AUTH_RETRY_COUNT = 2;
 /** The server rejects a Digest header whose `uri` exceeds 1,019 bytes. */
 const MAX_GET_URI_LENGTH = 1_000;
 
-export interface RequestOptions {
+/** A slower failure means that the host is unreachable, and a second request would only add to it. */
+const DEAD_CONNECTION_FAILURE_MS = 2_000;
+
+interface RequestOptions {
   signal?: AbortSignal;
   timeoutMs?: number;
+}
+
+interface SessionRequest extends HttpRequest {
+  isRepeatable: boolean;
 }
 
 interface Attempt {
@@ -42,17 +49,17 @@ export class HttpSession {
   /** Resolves with the body of a request that changes nothing. */
   read(path: string, parameters: RequestParameters, options: RequestOptions): Promise<string> {
     const pathWithQuery = appendQuery(path, parameters);
-    return this.login.webRoot.length + pathWithQuery.length > MAX_GET_URI_LENGTH
-      ? this.post(path, parameters, options)
-      : this.requestBody(createGetRequest(pathWithQuery, options));
+    const isTooLongForGet = this.login.webRoot.length + pathWithQuery.length > MAX_GET_URI_LENGTH;
+    return this.requestBody(
+      isTooLongForGet
+        ? { ...createPostRequest(path, parameters, options), isRepeatable: true }
+        : createGetRequest(pathWithQuery, options),
+    );
   }
 
-  post(path: string, parameters: RequestParameters, options: RequestOptions): Promise<string> {
-    return this.requestBody({
-      ...createGetRequest(path, options),
-      method: 'POST',
-      formBody: encodeParameters(parameters),
-    });
+  /** Resolves with the body of a request that changes the server's state. */
+  write(path: string, parameters: RequestParameters, options: RequestOptions): Promise<string> {
+    return this.requestBody(createPostRequest(path, parameters, options));
   }
 
   /** Reads a path that needs only the web interface right, so a rejection means a wrong login. */
@@ -62,9 +69,9 @@ export class HttpSession {
     return extractBody(request, response, 'auth');
   }
 
-  /** Sends one request without retries, and keeps its challenge for later requests. */
+  /** Keeps the challenge of the response for later requests, without answering it. */
   async requestChallenge(path: string, signal?: AbortSignal): Promise<HttpResponse> {
-    const response = await this.sendOnce(createGetRequest(path, { signal }));
+    const response = await this.sendAttempt(createGetRequest(path, { signal }));
     this.authenticator.adoptChallenge(response.challenge);
     return response;
   }
@@ -76,23 +83,23 @@ export class HttpSession {
     }
   }
 
-  private async requestBody(request: HttpRequest): Promise<string> {
+  private async requestBody(request: SessionRequest): Promise<string> {
     let { response, usedState } = await this.sendWithRetries(request);
     if (isRejection(response)) {
       // The status does not tell a wrong login from a missing right on every version.
       await this.readWithLoginCheck(ACCESS_PATH, request.signal);
       // Each pooled connection repeats the expired nonce once, which can use up the retries.
       if (usedState !== this.authenticator.state) {
-        response = await this.sendOnce(request);
+        response = await this.sendAttempt(request);
       }
     }
     return extractBody(request, response, 'forbidden');
   }
 
-  private async sendWithRetries(request: HttpRequest): Promise<Attempt> {
+  private async sendWithRetries(request: SessionRequest): Promise<Attempt> {
     for (let retryCount = 0; ; retryCount++) {
       const usedState = this.authenticator.state;
-      const response = await (retryCount === 0 ? this.sendOnce(request) : this.resend(request));
+      const response = await this.sendAttempt(request);
       if (!isRejection(response)) {
         this.authenticator.recordAcceptance(usedState);
         return { response, usedState };
@@ -104,22 +111,26 @@ export class HttpSession {
     }
   }
 
-  /** The server can close a connection after a rejection, although it announced keep-alive. */
-  private async resend(request: HttpRequest): Promise<HttpResponse> {
+  /**
+   * A pooled connection can be dead: the server closes it on a restart, and after some rejections
+   * although it announced keep-alive. A read that fails at once is therefore sent a second time.
+   */
+  private async sendAttempt(request: SessionRequest): Promise<HttpResponse> {
+    const baseUrl = buildBaseUrl(this.login);
+    const headers = this.authenticator.buildHeaders(
+      request.method,
+      this.login.webRoot + request.path,
+    );
+    const startMs = Date.now();
     try {
-      return await this.sendOnce(request);
+      return await sendRequest(this.http, baseUrl, request, headers);
     } catch (error) {
-      if (isServerError(error, 'unreachable') && request.method === 'GET') {
-        return this.sendOnce(request);
+      const isImmediate = Date.now() - startMs < DEAD_CONNECTION_FAILURE_MS;
+      if (request.isRepeatable && isImmediate && isServerError(error, 'unreachable')) {
+        return sendRequest(this.http, baseUrl, request, headers);
       }
       throw error;
     }
-  }
-
-  private sendOnce(request: HttpRequest): Promise<HttpResponse> {
-    const uri = this.login.webRoot + request.path;
-    const headers = this.authenticator.buildHeaders(request.method, uri);
-    return sendRequest(this.http, buildBaseUrl(this.login), request, headers);
   }
 }
 
@@ -127,9 +138,18 @@ export function isRejection({ status }: HttpResponse): boolean {
   return status === 401 || status === 403;
 }
 
-function createGetRequest(path: string, options: RequestOptions): HttpRequest {
+function createGetRequest(path: string, options: RequestOptions): SessionRequest {
   const { signal, timeoutMs = REQUEST_TIMEOUT_MS } = options;
-  return { method: 'GET', path, signal, timeoutMs };
+  return { method: 'GET', path, signal, timeoutMs, isRepeatable: true };
+}
+
+function createPostRequest(
+  path: string,
+  parameters: RequestParameters,
+  options: RequestOptions,
+): SessionRequest {
+  const formBody = encodeParameters(parameters);
+  return { ...createGetRequest(path, options), method: 'POST', formBody, isRepeatable: false };
 }
 
 function extractBody(

@@ -29,7 +29,7 @@ export function createDvrGateway(
     parameters: Record<string, string | number>,
     signal?: AbortSignal,
   ): Promise<string> {
-    return session.post('/dvr', { op, ...parameters }, { signal });
+    return session.write('/dvr', { op, ...parameters }, { signal });
   }
 
   return {
@@ -53,7 +53,7 @@ export function createDvrGateway(
     },
 
     deleteSeriesRule: (uuid, signal) =>
-      session.post(
+      session.write(
         '/tablemgr',
         { table: 'autorec', op: 'delete', entries: [uuid] },
         { signal, timeoutMs: hasSplitLists ? undefined : RULE_DELETION_TIMEOUT_MS },
