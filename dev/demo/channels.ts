@@ -78,7 +78,7 @@ export const DEMO_CHANNELS: DemoChannel[] = [
     number: 6,
     tags: ['HD', 'Films'],
     logo: 'picturehall.png',
-    clip: 'viaduct.mpegts',
+    clip: 'city-night.mpegts',
     schedule: MAIN_SCHEDULES.picturehall,
   },
   {
@@ -86,7 +86,7 @@ export const DEMO_CHANNELS: DemoChannel[] = [
     number: 7,
     tags: ['Children'],
     logo: 'kite.png',
-    clip: 'lighthouse.mpegts',
+    clip: 'balloons.mpegts',
     schedule: MAIN_SCHEDULES.kite,
   },
   {
@@ -94,7 +94,7 @@ export const DEMO_CHANNELS: DemoChannel[] = [
     number: 8,
     tags: ['Music'],
     logo: 'encore.png',
-    clip: 'stadium.mpegts',
+    clip: 'concert.mpegts',
     schedule: MAIN_SCHEDULES.encore,
   },
   {
@@ -102,7 +102,7 @@ export const DEMO_CHANNELS: DemoChannel[] = [
     number: 9,
     tags: ['HD', 'Factual'],
     logo: 'orbit.png',
-    clip: 'aurora.mpegts',
+    clip: 'planet.mpegts',
     schedule: SPECIALIST_SCHEDULES.orbit,
   },
   {
@@ -166,7 +166,7 @@ export const DEMO_CHANNELS: DemoChannel[] = [
     number: 26,
     tags: ['Films'],
     logo: 'picturehall.png',
-    clip: 'viaduct.mpegts',
+    clip: 'city-night.mpegts',
     schedule: MAIN_SCHEDULES.picturehall,
     delayHours: 2,
   },

@@ -15,11 +15,11 @@ print_tone_source() {
   echo "sine=frequency=$1:duration=$LIVE_SECONDS,volume=0.05"
 }
 
-# The pan returns to its origin after period_seconds, so a repeated clip has no visible cut.
+# The pan goes there and back once for each unit of the cycle expression, so a loop has no cut.
 print_pan_filter() {
-  local frame_rate=$1 period_seconds=$2
-  echo "scale=1040:-2,format=yuv420p,loop=-1:1,setpts=N/$frame_rate/TB,fps=$frame_rate," \
-    "crop=960:540:'40-40*cos(2*PI*t/$period_seconds)':22"
+  local cycle_expression=$1
+  echo "scale=1040:-2,setsar=1,format=yuv420p,loop=-1:1,setpts=N/15/TB,fps=15," \
+    "crop=960:540:'40-40*cos(2*PI*($cycle_expression))':22"
 }
 
 # The extension is .mpegts because tools treat .ts as TypeScript.
@@ -28,18 +28,21 @@ generate_live_clip() {
   shift
   run_ffmpeg -i "artwork/$name.jpg" -f lavfi -i "$(print_tone_source 220)" \
     -map 0:v -map 1:a -metadata:s:a:0 language=eng "$@" \
-    -vf "$(print_pan_filter 15 $LIVE_SECONDS)" -t $LIVE_SECONDS \
+    -vf "$(print_pan_filter "t/$LIVE_SECONDS")" -t $LIVE_SECONDS \
     -c:v libx264 -crf 27 -g 90 -bf 0 "${AUDIO_OPTIONS[@]}" -f mpegts "clips/$name.mpegts"
 }
 
-# A full hour, so that resume positions and scrubbing are realistic. The frame rate keeps it small.
+# A full hour, so that resume positions and scrubbing are realistic. To stay small, it slows down
+# to one frame in 2 seconds after the first 36 seconds.
 generate_recording_clip() {
-  run_ffmpeg -i "artwork/$1.jpg" -vf "$(print_pan_filter 0.5 600)" -t $RECORDING_SECONDS \
-    -c:v libx264 -preset veryfast -crf 40 -g 300 -bf 0 -movflags +faststart "clips/$1.mp4"
+  local filter
+  filter="$(print_pan_filter 'min(t,36)/18+t/600'),select='lt(t,36)+not(mod(n,30))'"
+  run_ffmpeg -i "artwork/$1.jpg" -vf "$filter" -fps_mode vfr -t $RECORDING_SECONDS \
+    -c:v libx264 -preset veryfast -qp 26 -g 300 -bf 0 -movflags +faststart "clips/$1.mp4"
 }
 
 generate_live_clip lighthouse -map 1:a -metadata:s:a:1 language=deu
-for name in aurora newsroom stadium viaduct; do
+for name in aurora balloons city-night concert newsroom planet stadium viaduct; do
   generate_live_clip "$name"
 done
 run_ffmpeg -f lavfi -i "$(print_tone_source 330)" "${AUDIO_OPTIONS[@]}" -f mpegts clips/radio.mpegts
