@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useCallback, useEffect, useId } from 'react';
 
 import type { EventQuery } from '@/models/eventQuery';
 import { selectEventQuery } from '@/store/search/selectors';
@@ -12,18 +12,25 @@ import {
 import { type Refresh, useRefreshControl } from './useRefreshControl';
 import { useAppDispatch, useAppSelector } from './useStore';
 
+export interface EventQueryStatus extends EventQueryState, Refresh {
+  /** A refresh that the user did not ask for, and that therefore does not reconnect. */
+  revalidate(): void;
+}
+
 /**
  * Keeps the result of `query` loaded while the component is mounted. `query` must be memoized,
  * because a new object aborts the request in progress and restarts `debounceMs`.
  */
-export function useEventQuery(query: EventQuery, debounceMs = 0): EventQueryState & Refresh {
+export function useEventQuery(query: EventQuery | undefined, debounceMs = 0): EventQueryStatus {
   const dispatch = useAppDispatch();
   const id = useId();
   const queryState = useAppSelector(state => selectEventQuery(state, id));
-  const refresh = useRefreshControl(queryState.isLoading, [() => queryRefreshRequested({ id })]);
+  const isLoading = query !== undefined && queryState.isLoading;
+  const refresh = useRefreshControl(isLoading, [() => queryRefreshRequested({ id })]);
+  const revalidate = useCallback(() => dispatch(queryRefreshRequested({ id })), [dispatch, id]);
 
   useEffect(() => {
-    dispatch(queryOpened({ id, query, debounceMs }));
+    dispatch(query ? queryOpened({ id, query, debounceMs }) : queryClosed({ id }));
   }, [dispatch, id, query, debounceMs]);
 
   useEffect(
@@ -33,5 +40,5 @@ export function useEventQuery(query: EventQuery, debounceMs = 0): EventQueryStat
     [dispatch, id],
   );
 
-  return { ...queryState, ...refresh };
+  return { ...queryState, ...refresh, isLoading, revalidate };
 }

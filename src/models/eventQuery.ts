@@ -14,4 +14,6 @@ export interface EventQueryResult {
   isTruncated: boolean;
   /** Only the titles in the cached parts of the guide were searched. */
   isFromCache: boolean;
+  /** Epoch milliseconds at which the server sent the data. Absent for an empty cache. */
+  fetchTime?: number;
 }

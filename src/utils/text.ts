@@ -3,13 +3,14 @@ export function joinDetails(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-/** Removes the differences that a local filter ignores: case, accents, quote style and spacing. */
+/** Removes the differences that a local filter ignores: case, accents, punctuation style, spacing. */
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
+    .replace(/[–—]/g, '-')
     .replace(/\s+/g, ' ')
     .trim()
     .toLowerCase();

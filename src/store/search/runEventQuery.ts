@@ -12,30 +12,28 @@ import { selectIsOffline } from '../connection/selectors';
 import { callCache } from '../effects';
 import { getActiveServer } from '../servers/getActiveServer';
 
-/** Asks the server, or the cache while offline. Throws the server's error when neither answers. */
+/** Asks the server, or the cache while offline. */
 export function* runEventQuery(query: EventQuery): SagaGenerator<EventQueryResult> {
-  const maxCount = query.kind === 'running' ? MAX_RUNNING_EVENT_COUNT : MAX_RESULT_COUNT;
-
-  function createResult(events: EpgEvent[], isFromCache: boolean): EventQueryResult {
-    const isTruncated = events.length >= maxCount;
-    return { query, events, isTruncated, isFromCache };
-  }
-
+  const limit = query.kind === 'running' ? MAX_RUNNING_EVENT_COUNT : MAX_RESULT_COUNT;
   try {
     const events = yield* callServer(({ guide }, signal) =>
-      requestEvents(guide, query, maxCount, signal),
+      requestEvents(guide, query, limit, signal),
     );
-    return createResult(events, false);
+    const isTruncated = events.length >= limit;
+    return { query, events, isTruncated, isFromCache: false, fetchTime: Date.now() };
   } catch (error) {
-    const { id } = yield* getActiveServer();
-    const events = (yield* select(selectIsOffline))
-      ? yield* callCache(({ guide }) => readCachedEvents(guide, id, query, maxCount))
-      : undefined;
-    if (!events) {
-      throw error;
+    if (yield* select(selectIsOffline)) {
+      return yield* queryCache(query, limit);
     }
-    return createResult(events, true);
+    throw error;
   }
+}
+
+function* queryCache(query: EventQuery, limit: number): SagaGenerator<EventQueryResult> {
+  const { id } = yield* getActiveServer();
+  const events = (yield* callCache(({ guide }) => readCachedEvents(guide, id, query, limit))) ?? [];
+  const fetchTime = yield* callCache(({ guide }) => guide.getLastFetchTime(id));
+  return { query, events, isTruncated: events.length >= limit, isFromCache: true, fetchTime };
 }
 
 function requestEvents(

@@ -40,7 +40,7 @@ function* runUntilSuperseded({ payload }: ReturnType<typeof queryOpened>): SagaG
 
 function* keepQueryLoaded({ id, query, debounceMs }: QueryRequest): SagaGenerator<void> {
   const isRefreshRequest = matchQueryAction(queryRefreshRequested, id);
-  yield* race([delay(debounceMs), take(isRefreshRequest)]);
+  yield* delay(debounceMs);
   while (true) {
     const task = yield* fork(loadQuery, id, query);
     yield* take([isRefreshRequest, serverConnected.type, appForegrounded.type]);

@@ -23,7 +23,6 @@ export const searchSlice = createSlice({
     queryOpened(state, { payload }: QueryAction<{ query: EventQuery; debounceMs: number }>) {
       state[payload.id] = { isLoading: true, result: state[payload.id]?.result };
     },
-    /** Skips the remaining debounce time, or repeats the request. */
     queryRefreshRequested(state, { payload }: QueryAction) {
       state[payload.id] = { isLoading: true, result: state[payload.id]?.result };
     },

@@ -25,6 +25,16 @@ describe('buildSearchPattern', () => {
     );
   });
 
+  it.each([
+    ["Keeper's", 'The Keeper’s Light'],
+    ['"Live"', '“Live” at the Foundry'],
+    ['Late - Extra', 'Late – Extra'],
+    ['Evening News', 'Evening  News'],
+    ['Evening News', 'Evening\u00a0News'],
+  ])('matches the typed text %s in the title %s', (text, title) => {
+    expect(title).toMatch(new RegExp(buildSearchPattern({ text, scope: 'title' })));
+  });
+
   it('matches any text exactly, and no longer text', () => {
     fc.assert(
       fc.property(anyText, text => {

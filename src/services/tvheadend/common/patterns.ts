@@ -1,7 +1,14 @@
 import type { EventSearch } from '../TvServerClient';
 
-/** A phone keyboard types the curly one, and guides mostly contain the straight one. */
-const APOSTROPHES = ["'", '’'];
+/** Keyboards and guides differ in which character of each group they use. */
+const EQUIVALENT_CHARACTERS = [
+  ["'", '’', '‘'],
+  ['"', '“', '”'],
+  ['-', '–', '—'],
+];
+
+/** Guides contain doubled and non-breaking spaces. */
+const SPACE_PATTERN = '( |\u00a0)+';
 
 /**
  * Escapes `text` for both POSIX extended and PCRE syntax. Escapers for JavaScript do not fit: they
@@ -23,7 +30,7 @@ export function buildExactPattern(texts: string[]): string {
 
 export function buildSearchPattern({ text, scope }: Pick<EventSearch, 'text' | 'scope'>): string {
   const pattern = Array.from(text, buildCharacterPattern).join('');
-  return scope === 'exactTitle' ? `^${pattern}$` : pattern;
+  return scope === 'exactTitle' ? `^${pattern}$` : pattern.replace(/ +/g, SPACE_PATTERN);
 }
 
 /** Outside a UTF-8 locale the server folds only ASCII, and a character class matches bytes. */
@@ -33,8 +40,9 @@ function buildCharacterPattern(character: string): string {
 }
 
 function listVariants(character: string): string[] {
-  if (APOSTROPHES.includes(character)) {
-    return APOSTROPHES;
+  const equivalents = EQUIVALENT_CHARACTERS.find(group => group.includes(character));
+  if (equivalents) {
+    return equivalents;
   }
   if (character.charCodeAt(0) < 0x80) {
     return [character];
