@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, fontFamilies, sizes, spacing } from '@/themes';
@@ -31,9 +31,13 @@ export function Chip({ title, isSelected, icon, isOnSurface, onPress }: ChipProp
 }
 
 /** A horizontally scrolling row of chips, with the screen gutter. */
-export function ChipRow({ children }: PropsWithChildren): ReactNode {
+export function ChipRow({
+  ref,
+  children,
+}: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactNode {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -27,6 +27,9 @@ export const colors = {
   warning: '#F2B53C',
   warningSurface: '#2B2008',
   scrim: 'rgba(0, 0, 0, 0.7)',
+  // `surface` and `surfaceActive` over the background, but the time line shows through them.
+  guideCell: 'rgba(222, 222, 255, 0.09)',
+  guideCellRunning: 'rgba(225, 225, 255, 0.17)',
   watermark: 'rgba(255, 255, 255, 0.1)',
   transparent: 'transparent',
 } as const;
