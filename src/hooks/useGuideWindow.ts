@@ -3,7 +3,7 @@ import { useEffect, useId, useMemo } from 'react';
 import { GUIDE_BLOCK_SECONDS } from '@/configs/guide';
 import type { Failure } from '@/models/failure';
 import type { GuideArea } from '@/models/guide';
-import { selectCurrentBlockStart } from '@/store/guide/selectors';
+import { selectCurrentBlockStart, selectIsWindowOpen } from '@/store/guide/selectors';
 import { guideWindowClosed, guideWindowOpened } from '@/store/guide/slice';
 
 import { useAppDispatch, useAppSelector } from './useStore';
@@ -20,15 +20,19 @@ export interface GuideWindowStatus {
 
 /**
  * Keeps `areas` loaded, in order, while the component is mounted. Read the events with the guide
- * selectors. `areas` must be memoized, because a new array aborts the request in progress.
+ * selectors. A change to the content of `areas` aborts the request in progress.
  */
 export function useGuideWindow(areas: GuideArea[]): GuideWindowStatus {
   const dispatch = useAppDispatch();
   const id = useId();
+  // The store decides, because it also closes every window when the active server changes.
+  const isOpen = useAppSelector(state => selectIsWindowOpen(state, id, areas));
 
   useEffect(() => {
-    dispatch(guideWindowOpened({ id, areas }));
-  }, [dispatch, id, areas]);
+    if (!isOpen) {
+      dispatch(guideWindowOpened({ id, areas }));
+    }
+  }, [dispatch, id, areas, isOpen]);
 
   useEffect(
     () => () => {
@@ -43,7 +47,7 @@ export function useGuideWindow(areas: GuideArea[]): GuideWindowStatus {
   };
 }
 
-/** Loads what `selectCurrentEvent` and `selectNextEvent` need. Both arrays must be memoized. */
+/** Loads what `selectCurrentEvent` and `selectNextEvent` need. */
 export function useNowAndNextWindow(
   visibleUuids: string[],
   neighbourUuids: string[] = NO_CHANNELS,

@@ -1,5 +1,6 @@
-import { GUIDE_BLOCK_SECONDS } from '@/configs/guide';
+import { GUIDE_BLOCK_SECONDS, GUIDE_CHANNEL_PAGE_SIZE } from '@/configs/guide';
 
+import type { Channel } from './channel';
 import { compareByStart, type EpgEvent, isOverlapping, type TimeRange } from './epgEvent';
 
 /** A rectangle of the guide: some channels over a time range. */
@@ -18,6 +19,50 @@ export interface ChannelGuide {
 export type GuideByChannel = Record<string, ChannelGuide>;
 
 export const EMPTY_CHANNEL_GUIDE: ChannelGuide = { events: [], blockFetchTimes: {} };
+
+export interface ChannelPages {
+  /** The pages of channels that have a visible row. */
+  visibleUuids: string[];
+  /** The page after them and the page before them. */
+  neighbourUuids: string[];
+}
+
+export function getPageIndex(rowIndex: number): number {
+  return Math.floor(Math.max(rowIndex, 0) / GUIDE_CHANNEL_PAGE_SIZE);
+}
+
+/** `firstPage` and `lastPage` are inclusive. */
+export function getChannelPages(
+  channels: Channel[],
+  firstPage: number,
+  lastPage: number,
+): ChannelPages {
+  // A filter can shorten the list before the list reports its new visible rows.
+  const startPage = Math.min(firstPage, getPageIndex(channels.length - 1));
+  const stopPage = lastPage + 1;
+  return {
+    visibleUuids: listPageUuids(channels, startPage, stopPage),
+    neighbourUuids: [
+      ...listPageUuids(channels, stopPage, stopPage + 1),
+      ...listPageUuids(channels, Math.max(startPage - 1, 0), startPage),
+    ],
+  };
+}
+
+function listPageUuids(channels: Channel[], startPage: number, stopPage: number): string[] {
+  return channels
+    .slice(startPage * GUIDE_CHANNEL_PAGE_SIZE, stopPage * GUIDE_CHANNEL_PAGE_SIZE)
+    .map(channel => channel.uuid);
+}
+
+export function isSameArea(first: GuideArea, second: GuideArea | undefined): boolean {
+  return (
+    first.start === second?.start &&
+    first.stop === second.stop &&
+    first.channelUuids.length === second.channelUuids.length &&
+    first.channelUuids.every((uuid, index) => uuid === second.channelUuids[index])
+  );
+}
 
 export function getBlockStart(seconds: number): number {
   return Math.floor(seconds / GUIDE_BLOCK_SECONDS) * GUIDE_BLOCK_SECONDS;
@@ -114,8 +159,9 @@ function retainBlocks(guide: ChannelGuide, blockStarts: Set<number>): ChannelGui
   if (retainedBlocks.length === blocks.length) {
     return guide;
   }
+  const ranges = [...blockStarts].map(start => ({ start, stop: start + GUIDE_BLOCK_SECONDS }));
   return {
-    events: guide.events.filter(event => listBlockStarts(event).some(s => blockStarts.has(s))),
+    events: guide.events.filter(event => ranges.some(range => isOverlapping(event, range))),
     blockFetchTimes: Object.fromEntries(retainedBlocks),
   };
 }

@@ -4,6 +4,7 @@ import {
   delay,
   fork,
   put,
+  race,
   type SagaGenerator,
   select,
   take,
@@ -11,6 +12,7 @@ import {
 } from 'typed-redux-saga';
 
 import { GUIDE_MAX_AGE_MS } from '@/configs/guide';
+import type { Failure } from '@/models/failure';
 import { findStaleArea, type GuideArea, groupEventsByChannel } from '@/models/guide';
 import { getNowSeconds } from '@/utils/time';
 
@@ -33,12 +35,20 @@ import {
 /** Pruning scans the whole cache, so it waits until the first screen has loaded. */
 const PRUNE_DELAY_MS = 5000;
 
-const RELOAD_ACTIONS = [guideRefreshRequested, appForegrounded, channelList.received];
+/**
+ * A window that moves again within this time is being scrolled, and sends no request until it has
+ * rested this long. An aborted request still costs the server a scan of its whole guide.
+ */
+const SCROLL_DEBOUNCE_MS = 150;
+
+const RETRY_DELAY_MS = 15_000;
+
+const RELOAD_ACTIONS = [guideRefreshRequested, appForegrounded];
 
 /** Runs one loader per open window. Moving or closing a window aborts its request. */
 export function* watchGuide(): SagaGenerator<void> {
   yield* takeLatest(channelList.received, pruneCache);
-  const loaders = new Map<string, Task>();
+  const loaders = new Map<string, { task: Task; startTime: number }>();
   while (true) {
     const action = yield* take<ReturnType<typeof guideWindowOpened | typeof guideWindowClosed>>([
       guideWindowOpened.type,
@@ -48,40 +58,56 @@ export function* watchGuide(): SagaGenerator<void> {
     const previousLoader = loaders.get(id);
     if (previousLoader) {
       loaders.delete(id);
-      yield* cancel(previousLoader);
+      yield* cancel(previousLoader.task);
     }
     if (guideWindowOpened.match(action)) {
-      const { areas } = action.payload;
-      loaders.set(id, yield* fork(keepRefreshed, () => pollWindow(id, areas), RELOAD_ACTIONS));
+      const startTime = Date.now();
+      const isScrolling = startTime - (previousLoader?.startTime ?? 0) < SCROLL_DEBOUNCE_MS;
+      const task = yield* fork(runLoader, id, action.payload.areas, isScrolling);
+      loaders.set(id, { task, startTime });
     }
   }
+}
+
+function* runLoader(id: string, areas: GuideArea[], isScrolling: boolean): SagaGenerator<void> {
+  // The cache comes first for every area, because a request can take until its timeout to fail.
+  for (const area of areas) {
+    yield* restoreArea(area);
+  }
+  if (isScrolling) {
+    yield* delay(SCROLL_DEBOUNCE_MS);
+  }
+  yield* keepRefreshed(() => pollWindow(id, areas), RELOAD_ACTIONS);
 }
 
 function* pollWindow(id: string, areas: GuideArea[]): SagaGenerator<void> {
   while (true) {
-    yield* loadWindow(id, areas);
-    yield* delay(GUIDE_MAX_AGE_MS);
+    const isComplete = yield* refreshWindow(id, areas);
+    // A new channel list can add a channel of `areas` that was skipped as unknown.
+    yield* race([
+      delay(isComplete ? GUIDE_MAX_AGE_MS : RETRY_DELAY_MS),
+      take(channelList.received),
+    ]);
   }
 }
 
-function* loadWindow(id: string, areas: GuideArea[]): SagaGenerator<void> {
-  // Offline, a failed first area must not keep the cached copy of the others from being shown.
-  for (const area of areas) {
-    yield* restoreArea(area);
-  }
-  for (const [index, area] of areas.entries()) {
-    try {
+/** Returns false when a request failed. */
+function* refreshWindow(id: string, areas: GuideArea[]): SagaGenerator<boolean> {
+  const [firstArea, ...laterAreas] = areas;
+  const failure = yield* refreshAreas(firstArea ? [firstArea] : []);
+  yield* put(guideWindowSettled({ id, failure }));
+  return !failure && !(yield* refreshAreas(laterAreas));
+}
+
+/** Stops at the first failure and returns it. */
+function* refreshAreas(areas: GuideArea[]): SagaGenerator<Failure | undefined> {
+  try {
+    for (const area of areas) {
       yield* refreshArea(area);
-      if (index === 0) {
-        yield* put(guideWindowSettled({ id }));
-      }
-    } catch (error) {
-      const failure = yield* convertError(error);
-      if (index === 0) {
-        yield* put(guideWindowSettled({ id, failure }));
-      }
-      return;
     }
+    return undefined;
+  } catch (error) {
+    return yield* convertError(error);
   }
 }
 

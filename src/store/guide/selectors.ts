@@ -1,5 +1,12 @@
 import { type EpgEvent, isRunning } from '@/models/epgEvent';
-import { type ChannelGuide, EMPTY_CHANNEL_GUIDE, getBlockStart } from '@/models/guide';
+import {
+  type ChannelGuide,
+  EMPTY_CHANNEL_GUIDE,
+  getBlockStart,
+  type GuideArea,
+  isSameArea,
+  listBlockStarts,
+} from '@/models/guide';
 
 import { selectNowSeconds } from '../lifecycle/selectors';
 import type { RootState } from '../rootReducer';
@@ -7,6 +14,23 @@ import type { RootState } from '../rootReducer';
 /** Holds only what an open guide window covers. */
 export function selectChannelGuide(state: RootState, channelUuid: string): ChannelGuide {
   return state.guide.channels[channelUuid] ?? EMPTY_CHANNEL_GUIDE;
+}
+
+export function selectIsWindowOpen(state: RootState, id: string, areas: GuideArea[]): boolean {
+  const openAreas = state.guide.windows[id]?.areas;
+  return (
+    openAreas?.length === areas.length &&
+    areas.every((area, index) => isSameArea(area, openAreas[index]))
+  );
+}
+
+/** Epoch milliseconds of the oldest loaded block of `area`, or undefined when none is loaded. */
+export function selectAreaFetchTime(state: RootState, area: GuideArea): number | undefined {
+  const blockStarts = listBlockStarts(area);
+  const fetchTimes = area.channelUuids.flatMap(uuid =>
+    blockStarts.flatMap(start => selectChannelGuide(state, uuid).blockFetchTimes[start] ?? []),
+  );
+  return fetchTimes.length > 0 ? Math.min(...fetchTimes) : undefined;
 }
 
 export function selectCurrentBlockStart(state: RootState): number {
@@ -18,11 +42,16 @@ export function selectIsCurrentBlockLoaded(state: RootState, channelUuid: string
   return selectCurrentBlockStart(state) in selectChannelGuide(state, channelUuid).blockFetchTimes;
 }
 
+export function selectEventAt(
+  state: RootState,
+  channelUuid: string,
+  seconds: number,
+): EpgEvent | undefined {
+  return selectChannelGuide(state, channelUuid).events.findLast(event => isRunning(event, seconds));
+}
+
 export function selectCurrentEvent(state: RootState, channelUuid: string): EpgEvent | undefined {
-  const nowSeconds = selectNowSeconds(state);
-  return selectChannelGuide(state, channelUuid).events.findLast(event =>
-    isRunning(event, nowSeconds),
-  );
+  return selectEventAt(state, channelUuid, selectNowSeconds(state));
 }
 
 export function selectNextEvent(state: RootState, channelUuid: string): EpgEvent | undefined {
