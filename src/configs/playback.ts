@@ -23,3 +23,11 @@ export const HEADER_LIFETIME_MS = 110_000;
 
 /** A ticket lasts 300 s, and can be 60 s old when the server returns it. */
 export const TICKET_LIFETIME_MS = 230_000;
+
+export const CONTROLS_HIDE_DELAY_MS = 4_000;
+
+/** A shorter stall shows no indicator. */
+export const BUFFERING_INDICATOR_DELAY_MS = 400;
+
+export const SKIP_BACK_SECONDS = 10;
+export const SKIP_FORWARD_SECONDS = 30;

@@ -7,6 +7,7 @@ import { guideSlice } from './guide/slice';
 import { lifecycleSlice } from './lifecycle/slice';
 import { mediaCentresSlice } from './mediaCentres/slice';
 import { installedPlayersReducer, streamProfileList } from './playTargets/slice';
+import { playbackSlice } from './playback/slice';
 import { preferencesSlice } from './preferences/slice';
 import { recordingsReducer } from './recordings/slice';
 import { searchSlice } from './search/slice';
@@ -27,6 +28,7 @@ const serverReducers = {
   channels: channelsReducer,
   connection: connectionSlice.reducer,
   guide: guideSlice.reducer,
+  playback: playbackSlice.reducer,
   preferences: preferencesSlice.reducer,
   recordings: recordingsReducer,
   search: searchSlice.reducer,

@@ -10,6 +10,7 @@ import { runClock } from './lifecycle/sagas';
 import { startupCompleted, startupFailed, startupRetried } from './lifecycle/slice';
 import { mediaCentresRestored } from './mediaCentres/slice';
 import { watchInstalledPlayers, watchStreamProfiles } from './playTargets/sagas';
+import { watchPlayback } from './playback/sagas';
 import { watchPreferences } from './preferences/sagas';
 import { watchRecordings } from './recordings/sagas';
 import { watchEventQueries } from './search/sagas';
@@ -29,6 +30,7 @@ const SERVER_SAGAS = [
   watchEventQueries,
   watchStreamProfiles,
   watchRecordings,
+  watchPlayback,
 ];
 
 export function* rootSaga(): SagaGenerator<void> {

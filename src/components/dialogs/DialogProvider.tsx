@@ -1,13 +1,7 @@
-import {
-  createContext,
-  type PropsWithChildren,
-  type ReactNode,
-  useEffect,
-  useMemo,
-  useState,
-} from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { createContext, type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 import { Sheet } from '../Sheet';
@@ -38,16 +32,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactNode {
   const topDialog = openDialogs.at(-1);
   const dialogs = useMemo(() => createDialogs(setOpenDialogs), []);
 
-  useEffect(() => {
-    if (!topDialog || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      topDialog.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [topDialog]);
+  useHardwareBack(topDialog?.dismiss);
 
   return (
     <DialogContext value={dialogs}>

@@ -20,7 +20,7 @@ export function ExpoVideoSurface({
   source,
   isPaused,
   isFilling,
-  trackSelection,
+  trackSelection: { audioTrackId, subtitleTrackId },
   onEvent,
 }: VideoSurfaceProps): ReactElement {
   const viewRef = useRef<VideoView>(null);
@@ -57,7 +57,10 @@ export function ExpoVideoSurface({
     }
   }, [player, isPaused]);
 
-  useEffect(() => selectTracks(player, trackSelection), [player, trackSelection]);
+  // Depends on the ids, because on Android each selection emits the track lists again.
+  useEffect(() => {
+    selectTracks(player, { audioTrackId, subtitleTrackId });
+  }, [player, audioTrackId, subtitleTrackId]);
 
   useEventListener(player, 'sourceLoad', ({ availableVideoTracks }) => {
     // ExoPlayer reports no error for a video track without a decoder: it plays the audio alone.

@@ -1,6 +1,6 @@
 import type { Failure } from '@/models/failure';
 import type { StreamTarget } from '@/models/stream';
-import type { MediaTracks, VideoEngineId } from '@/models/video';
+import type { MediaTracks, TrackSelection, VideoEngineId } from '@/models/video';
 
 export type PlaybackStatus =
   /** The stream is requested and has not started. */
@@ -35,6 +35,8 @@ export interface PlaybackState {
   engineId: VideoEngineId;
   status: PlaybackStatus;
   failure?: PlaybackFailure;
+  /** The target has played in this session, so `positionSeconds` is worth saving. */
+  hasPlayed: boolean;
   /** Increases with each request of the stream. */
   attemptId: number;
   /** Consecutive attempts since playback was last stable. */
@@ -47,6 +49,8 @@ export interface PlaybackState {
   durationSeconds?: number;
   /** Absent until the current attempt has reported them. */
   tracks?: MediaTracks;
+  /** What the user chose in this stream. It overrides the preferred languages. */
+  chosenTracks: TrackSelection;
   isPictureInPicture: boolean;
   isInBackground: boolean;
 }
@@ -71,4 +75,14 @@ export function isIdle(status: PlaybackStatus): boolean {
 /** Otherwise a seek opens the stream again at the new position. */
 export function canSeekInOpenStream({ status, isAuthorizationExpired }: PlaybackState): boolean {
   return isStreamOpen(status) && status !== 'opening' && !isAuthorizationExpired;
+}
+
+/** The track list is incomplete until playback has started. */
+export function isAudioOnly({ status, tracks }: PlaybackState): boolean {
+  return status !== 'opening' && tracks?.hasVideo === false;
+}
+
+export function hasPicture(playback: PlaybackState): boolean {
+  const { status } = playback;
+  return isStreamOpen(status) && status !== 'opening' && !isAudioOnly(playback);
 }

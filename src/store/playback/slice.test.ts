@@ -1,5 +1,6 @@
 import { RECONNECT_DELAYS_MS } from '@/configs/playback';
 
+import { appBackgrounded, appForegrounded } from '../lifecycle/slice';
 import { isStreamOpen } from './playbackState';
 import { playbackActions, playbackSlice } from './slice';
 import { getTimeoutMs } from './transitions';
@@ -11,8 +12,8 @@ const PLAYING = { type: 'playing' };
 const ENDED = { type: 'ended' };
 const CONNECTION_FAILED = { type: 'failed', cause: 'connection' };
 const FORMAT_FAILED = { type: 'failed', cause: 'format' };
-const BACKGROUND = playbackActions.visibilityChanged({ isInBackground: true });
-const FOREGROUND = playbackActions.visibilityChanged({ isInBackground: false });
+const BACKGROUND = appBackgrounded();
+const FOREGROUND = appForegrounded();
 
 function createProgress(positionSeconds, durationSeconds = 3600) {
   return { type: 'progressed', positionSeconds, durationSeconds };
@@ -25,7 +26,7 @@ function createPictureInPictureChange(isActive) {
 /** Each step is an action, or a video event of the current attempt. */
 function applySteps(initialState, ...steps) {
   return steps.reduce((state, step) => {
-    const action = step.type.startsWith('playback/')
+    const action = step.type.includes('/')
       ? step
       : playbackActions.videoEventReceived({ attemptId: state.attemptId, event: step });
     return playbackSlice.reducer(state, action);
@@ -166,11 +167,7 @@ describe('stream release', () => {
     ['the app enters the background', playingChannel, [BACKGROUND]],
     ['a paused recording enters the background', playingRecording, [pauseRequested(), BACKGROUND]],
     ['playback moves to another device', playingChannel, [playbackActions.releaseRequested()]],
-    [
-      'the channel changes',
-      playingChannel,
-      [playbackActions.channelChanged({ kind: 'channel', uuid: 'b' })],
-    ],
+    ['the channel changes', playingChannel, [playbackActions.channelChanged('b')]],
     [
       'picture-in-picture closes in the background',
       playingChannel,

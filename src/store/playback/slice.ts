@@ -1,13 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Failure } from '@/models/failure';
-import type { StreamTarget } from '@/models/stream';
-import type { VideoEngineId, VideoEvent } from '@/models/video';
+import type { TrackSelection, VideoEngineId, VideoEvent } from '@/models/video';
 
+import { appBackgrounded, appForegrounded } from '../lifecycle/slice';
 import type { PlaybackState } from './playbackState';
 import {
   applyTimeout,
   applyVideoEvent,
+  changeChannel,
   changeEngine,
   changeVisibility,
   failAttempt,
@@ -34,6 +35,8 @@ export const playbackSlice = createSlice({
         status: 'stopped',
         attemptId: state?.attemptId ?? 0,
         reconnectCount: 0,
+        hasPlayed: false,
+        chosenTracks: {},
         isAuthorizationExpired: false,
         startPositionSeconds: 0,
         isPictureInPicture: false,
@@ -42,20 +45,16 @@ export const playbackSlice = createSlice({
     playbackClosed: () => null,
     pauseRequested: state => state && pausePlayback(state),
     resumeRequested: state => state && resumePlayback(state),
-    /** Playback continues elsewhere: on a cast receiver or in another app. */
+    /** Playback continues on a cast receiver. */
     releaseRequested: state => state && releaseStream(state, 'stopped'),
     seekRequested: (state, { payload }: PayloadAction<number>) =>
       state && seekPlayback(state, payload),
-    channelChanged: (state, { payload: target }: PayloadAction<StreamTarget>) =>
-      state &&
-      releaseStream(
-        { ...state, target, attemptId: state.attemptId + 1, reconnectCount: 0, tracks: undefined },
-        'zapping',
-      ),
+    channelChanged: (state, { payload: channelUuid }: PayloadAction<string>) =>
+      state && changeChannel(state, channelUuid),
+    tracksChosen: (state, { payload }: PayloadAction<TrackSelection>) =>
+      state && { ...state, chosenTracks: { ...state.chosenTracks, ...payload } },
     engineChanged: (state, { payload }: PayloadAction<VideoEngineId>) =>
       state && changeEngine(state, payload),
-    visibilityChanged: (state, { payload }: PayloadAction<{ isInBackground: boolean }>) =>
-      state && changeVisibility(state, payload.isInBackground),
     timeoutElapsed: state => state && applyTimeout(state),
     authorizationExpired: state => state && { ...state, isAuthorizationExpired: true },
     videoEventReceived: (
@@ -70,6 +69,10 @@ export const playbackSlice = createSlice({
         ? failAttempt(state, { cause: 'server', serverFailure: payload.failure })
         : state,
   },
+  extraReducers: builder =>
+    builder
+      .addCase(appBackgrounded, state => state && changeVisibility(state, true))
+      .addCase(appForegrounded, state => state && changeVisibility(state, false)),
 });
 
 export const playbackActions = playbackSlice.actions;

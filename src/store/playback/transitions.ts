@@ -50,8 +50,8 @@ export function pausePlayback(state: PlaybackState): PlaybackState {
   if (isIdle(state.status)) {
     return state;
   }
-  const hasPicture = state.status === 'playing' || state.status === 'buffering';
-  return hasPicture && !isLiveTarget(state.target)
+  const hasStarted = state.status === 'playing' || state.status === 'buffering';
+  return hasStarted && !isLiveTarget(state.target)
     ? { ...state, status: 'paused' }
     : releaseStream(state, 'stopped');
 }
@@ -74,7 +74,20 @@ export function seekPlayback(state: PlaybackState, positionSeconds: number): Pla
 }
 
 export function changeEngine(state: PlaybackState, engineId: VideoEngineId): PlaybackState {
-  return openStream({ ...state, engineId, reconnectCount: 0 });
+  return openStream({ ...state, engineId, reconnectCount: 0, chosenTracks: {} });
+}
+
+export function changeChannel(state: PlaybackState, channelUuid: string): PlaybackState {
+  return {
+    ...releaseStream(state, 'zapping'),
+    target: { ...state.target, uuid: channelUuid },
+    // A new id restarts the delay when the channel changes again.
+    attemptId: state.attemptId + 1,
+    reconnectCount: 0,
+    hasPlayed: false,
+    tracks: undefined,
+    chosenTracks: {},
+  };
 }
 
 export function changeVisibility(state: PlaybackState, isInBackground: boolean): PlaybackState {
@@ -104,7 +117,7 @@ export function applyVideoEvent(state: PlaybackState, event: VideoEvent): Playba
     case 'playing':
       // The picture-in-picture window has a play button of its own.
       return state.status !== 'paused' || state.isPictureInPicture
-        ? { ...state, status: 'playing' }
+        ? { ...state, status: 'playing', hasPlayed: true }
         : state;
     case 'buffering':
       return state.status === 'playing' ? { ...state, status: 'buffering' } : state;

@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Makes Android's back button call `onBack` instead of leaving the screen, while it is defined. */
+export function useHardwareBack(onBack: (() => void) | undefined): void {
+  useEffect(() => {
+    if (!onBack || Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+}

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { ProgressBar } from '@/components/ProgressBar';
+import { getRecordedSeconds } from '@/models/recording';
+import type { StreamTarget } from '@/models/stream';
+import { colors, spacing } from '@/themes';
+import { joinDetails } from '@/utils/text';
+
+import { Backdrop } from './Backdrop';
+import { formatPosition } from './formatPosition';
+import { usePlayerLayout } from './usePlayerLayout';
+import { usePlayerSubject } from './usePlayerSubject';
+
+interface ResumePromptProps {
+  target: StreamTarget;
+  resumeSeconds: number;
+  onChoose: (startSeconds: number) => void;
+}
+
+export function ResumePrompt({ target, resumeSeconds, onChoose }: ResumePromptProps): ReactNode {
+  const { t } = useTranslation('player');
+  const navigation = useNavigation();
+  const { overlayPadding, isTablet } = usePlayerLayout();
+  const { title, origin, recording } = usePlayerSubject(target);
+  const episodeDetails = joinDetails(recording?.episode, recording?.subtitle);
+  return (
+    <View style={styles.screen}>
+      <Backdrop programme={recording} />
+      <View style={[styles.overlay, overlayPadding]}>
+        <IconButton icon="x" label={t('closePlayer')} size={24} onPress={navigation.goBack} />
+        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <AppText color="textBody">{origin}</AppText>
+          <AppText role="heading" variant={isTablet ? 'display' : 'title'} numberOfLines={3}>
+            {title}
+          </AppText>
+          {episodeDetails ? <AppText color="textBody">{episodeDetails}</AppText> : null}
+          {recording && (
+            <ProgressBar
+              fraction={Math.min(resumeSeconds / getRecordedSeconds(recording), 1)}
+              style={styles.progress}
+            />
+          )}
+          <View style={styles.actions}>
+            <Button
+              title={t('resume.resume', { position: formatPosition(resumeSeconds) })}
+              icon="play"
+              variant="primary"
+              onPress={() => onChoose(resumeSeconds)}
+              style={styles.action}
+            />
+            <Button
+              title={t('resume.startOver')}
+              icon="rotate-ccw"
+              onPress={() => onChoose(0)}
+              style={styles.action}
+            />
+          </View>
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  overlay: { flex: 1, backgroundColor: colors.scrim },
+  content: {
+    flexGrow: 1,
+    maxWidth: 480,
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    padding: spacing.md,
+  },
+  progress: { marginVertical: spacing.md, backgroundColor: colors.outline },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+
+import { useAppSelector, useAppStore } from '@/hooks/useStore';
+import type { StreamTarget } from '@/models/stream';
+import { selectVideoEngine } from '@/services/videoEngines/selectVideoEngine';
+import { selectCastStatus } from '@/store/playback/selectors';
+import { playbackActions } from '@/store/playback/slice';
+import { selectPreferences } from '@/store/preferences/selectors';
+import { selectRecording } from '@/store/recordings/selectors';
+import { selectSettings } from '@/store/settings/selectors';
+
+/** Plays `target` while the component is mounted, except while a cast receiver plays it. */
+export function usePlaybackSession(target: StreamTarget, startSeconds: number): void {
+  const store = useAppStore();
+  const isCasting = useAppSelector(state => selectCastStatus(state) === 'playing');
+
+  useEffect(() => {
+    const state = store.getState();
+    const recording = selectRecording(state, target.uuid);
+    const engineId = selectVideoEngine({
+      platform: Platform.OS,
+      fileExtension: recording?.fileExtension,
+      setting: selectSettings(state).videoEngine,
+      rememberedEngineId: selectPreferences(state).videoEngine,
+    });
+    const isGrowing = recording?.status === 'recording';
+    store.dispatch(
+      playbackActions.playbackStarted({
+        target,
+        engineId,
+        isGrowing,
+        positionSeconds: startSeconds,
+      }),
+    );
+    return () => {
+      store.dispatch(playbackActions.playbackClosed());
+    };
+  }, [store, target, startSeconds]);
+
+  useEffect(() => {
+    store.dispatch(
+      isCasting ? playbackActions.releaseRequested() : playbackActions.resumeRequested(),
+    );
+  }, [store, isCasting]);
+}
