@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { RailLayout } from '@/layouts/RailLayout';
 import { ChannelDetailScreen } from '@/screens/ChannelDetailScreen';
 import { EventDetailScreen } from '@/screens/EventDetailScreen';
+import { LogScreen } from '@/screens/LogScreen';
 import { MuxesScreen } from '@/screens/MuxesScreen';
 import { RecordingDetailScreen } from '@/screens/RecordingDetailScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
@@ -35,6 +36,7 @@ export function MainNavigator(): ReactNode {
       <Stack.Screen name="ChannelDetail" component={ChannelDetailScreen} />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />
       <Stack.Screen name="RecordingDetail" component={RecordingDetailScreen} />
+      <Stack.Screen name="Log" component={LogScreen} />
       <Stack.Screen name="Muxes" component={MuxesScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>

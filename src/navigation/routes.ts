@@ -17,6 +17,7 @@ export type MainParamList = {
   /** The whole event, because a search result is in no guide window. */
   EventDetail: { event: EpgEvent };
   RecordingDetail: { recordingUuid: string };
+  Log: undefined;
   Muxes: undefined;
   Settings: undefined;
 };

@@ -5,7 +5,9 @@ import { channelsReducer } from './channels/slice';
 import { connectionSlice } from './connection/slice';
 import { guideSlice } from './guide/slice';
 import { lifecycleSlice } from './lifecycle/slice';
+import { logSlice } from './log/slice';
 import { mediaCentresSlice } from './mediaCentres/slice';
+import { muxList } from './muxes/slice';
 import { installedPlayersReducer, streamProfileList } from './playTargets/slice';
 import { playbackSlice } from './playback/slice';
 import { preferencesSlice } from './preferences/slice';
@@ -13,6 +15,7 @@ import { recordingsReducer } from './recordings/slice';
 import { searchSlice } from './search/slice';
 import { activeServerChanged, serversSlice } from './servers/slice';
 import { settingsSlice } from './settings/slice';
+import { statusSlice } from './status/slice';
 
 const deviceReducers = {
   cast: castSlice.reducer,
@@ -28,10 +31,13 @@ const serverReducers = {
   channels: channelsReducer,
   connection: connectionSlice.reducer,
   guide: guideSlice.reducer,
+  log: logSlice.reducer,
+  muxes: muxList.reducer,
   playback: playbackSlice.reducer,
   preferences: preferencesSlice.reducer,
   recordings: recordingsReducer,
   search: searchSlice.reducer,
+  status: statusSlice.reducer,
   streamProfiles: streamProfileList.reducer,
 };
 

@@ -8,7 +8,9 @@ import { callDatabase, superviseSagas } from './effects';
 import { watchGuide } from './guide/sagas';
 import { runClock } from './lifecycle/sagas';
 import { startupCompleted, startupFailed, startupRetried } from './lifecycle/slice';
+import { watchLog } from './log/sagas';
 import { mediaCentresRestored } from './mediaCentres/slice';
+import { watchMuxes } from './muxes/sagas';
 import { watchInstalledPlayers, watchStreamProfiles } from './playTargets/sagas';
 import { watchPlayback } from './playback/sagas';
 import { watchPreferences } from './preferences/sagas';
@@ -17,6 +19,7 @@ import { watchEventQueries } from './search/sagas';
 import { activeServerChanged, serversRestored } from './servers/slice';
 import { watchSettings } from './settings/sagas';
 import { settingsRestored } from './settings/slice';
+import { watchStatus } from './status/sagas';
 
 /** Run for the life of the app. */
 const DEVICE_SAGAS = [runClock, watchSettings, watchCast, watchInstalledPlayers];
@@ -31,6 +34,9 @@ const SERVER_SAGAS = [
   watchStreamProfiles,
   watchRecordings,
   watchPlayback,
+  watchStatus,
+  watchLog,
+  watchMuxes,
 ];
 
 export function* rootSaga(): SagaGenerator<void> {

@@ -4,8 +4,12 @@ import prettyBytes from 'pretty-bytes';
 
 import { SECONDS_PER_MINUTE } from '@/configs/time';
 import type { TimeRange } from '@/models/epgEvent';
+import type { SignalMeasurement } from '@/models/serverStatus';
 
 const MINUTES_PER_HOUR = 60;
+const KILO = 1e3;
+const MEGA = 1e6;
+const GIGA = 1e9;
 
 export interface FormatOptions {
   locale: string;
@@ -29,6 +33,12 @@ export interface Formatters {
   formatDayAndTime(seconds: number): string;
   /** `2.1 GB` */
   formatBytes(byteCount: number): string;
+  /** `7.8 Mb/s`, `192 kb/s` */
+  formatBitRate(bitsPerSecond: number): string;
+  /** `586 MHz`, `11.494 GHz` */
+  formatFrequency(frequencyHz: number): string;
+  /** `86%`, `31.2 dB`, `-48.5 dBm` */
+  formatSignal(measurement: SignalMeasurement): string;
 }
 
 export function createFormatters({
@@ -63,6 +73,29 @@ export function createFormatters({
     formatShortDay: createDayFormatter({ weekday: 'short', day: 'numeric' }),
     formatDayAndTime: seconds => `${formatDate(seconds)} ${formatTime(seconds)}`,
     formatBytes: byteCount => prettyBytes(byteCount, { locale, maximumFractionDigits: 1 }),
+    ...createReceptionFormatters(locale),
+  };
+}
+
+function createReceptionFormatters(
+  locale: string,
+): Pick<Formatters, 'formatBitRate' | 'formatFrequency' | 'formatSignal'> {
+  const tenthsFormat = new Intl.NumberFormat(locale, {
+    minimumFractionDigits: 1,
+    maximumFractionDigits: 1,
+  });
+  const thousandthsFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
+  return {
+    formatBitRate: bitsPerSecond =>
+      bitsPerSecond < MEGA
+        ? `${Math.round(bitsPerSecond / KILO)} kb/s`
+        : `${tenthsFormat.format(bitsPerSecond / MEGA)} Mb/s`,
+    formatFrequency: frequencyHz =>
+      frequencyHz < GIGA
+        ? `${thousandthsFormat.format(frequencyHz / MEGA)} MHz`
+        : `${thousandthsFormat.format(frequencyHz / GIGA)} GHz`,
+    formatSignal: ({ value, unit }) =>
+      unit === 'percent' ? `${Math.round(value)}%` : `${tenthsFormat.format(value)} ${unit}`,
   };
 }
 

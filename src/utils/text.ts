@@ -15,3 +15,9 @@ export function normalizeSearchText(text: string): string {
     .trim()
     .toLowerCase();
 }
+
+/** The matcher takes normalized text and requires every word of `query`, in any order. */
+export function createWordMatcher(query: string): (searchText: string) => boolean {
+  const words = normalizeSearchText(query).split(' ');
+  return searchText => words.every(word => searchText.includes(word));
+}

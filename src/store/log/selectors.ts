@@ -1,0 +1,36 @@
+import type { Failure } from '@/models/failure';
+import type { LogLine } from '@/models/logLine';
+
+import type { RootState } from '../rootReducer';
+import { selectHasCapability } from '../servers/selectors';
+import { selectCanPoll, selectHasAdminAccess } from '../status/selectors';
+
+/** Newest first, including the lines that a pause withholds. */
+export function selectLogLines(state: RootState): LogLine[] {
+  return state.log.lines;
+}
+
+/** Newest first. It does not change during a pause. */
+export function selectShownLogLines(state: RootState): LogLine[] {
+  return state.log.pausedLines ?? state.log.lines;
+}
+
+export function selectIsLogPaused(state: RootState): boolean {
+  return state.log.pausedLines !== undefined;
+}
+
+export function selectLogMailboxId(state: RootState): string | undefined {
+  return state.log.mailboxId;
+}
+
+export function selectLogFailure(state: RootState): Failure | undefined {
+  return state.log.failure;
+}
+
+export function selectCanReadLog(state: RootState): boolean {
+  return selectHasAdminAccess(state) || selectHasCapability(state, 'logForAllUsers');
+}
+
+export function selectShouldPollLog(state: RootState): boolean {
+  return state.log.viewCount > 0 && selectCanPoll(state) && selectCanReadLog(state);
+}

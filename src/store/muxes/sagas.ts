@@ -1,0 +1,32 @@
+import { call, put, race, type SagaGenerator, select, take } from 'typed-redux-saga';
+
+import { keepRefreshed } from '../connection/keepRefreshed';
+import { appForegrounded } from '../lifecycle/slice';
+import { adminRightDenied } from '../status/slice';
+import { selectCanBrowseMuxes, selectMuxList } from './selectors';
+import { muxesClosed, muxesOpened, muxesRefreshRequested, muxList } from './slice';
+
+/** The list is large and rarely used, so it is loaded only while its screen is open. */
+export function* watchMuxes(): SagaGenerator<void> {
+  while (true) {
+    yield* take(muxesOpened);
+    yield* race([call(loadMuxes), take(muxesClosed)]);
+  }
+}
+
+function* loadMuxes(): SagaGenerator<void> {
+  if ((yield* select(selectMuxList)).fetchTime === undefined) {
+    yield* muxList.restore();
+  }
+  yield* keepRefreshed(refreshMuxes, [muxesRefreshRequested, appForegrounded]);
+}
+
+function* refreshMuxes(): SagaGenerator<void> {
+  if (!(yield* select(selectCanBrowseMuxes))) {
+    return;
+  }
+  yield* muxList.refresh();
+  if ((yield* select(selectMuxList)).failure?.kind === 'forbidden') {
+    yield* put(adminRightDenied());
+  }
+}
