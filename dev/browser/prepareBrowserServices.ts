@@ -3,6 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { AppServices } from '@/services/AppServices';
 import { createDatabase } from '@/services/database';
+import { memoizeByCacheKey } from '@/services/logos/LogoInspector';
 import { createKodiClient } from '@/services/mediaCentre/createKodiClient';
 import { createTvServerConnector } from '@/services/tvheadend';
 
@@ -12,6 +13,7 @@ import { createFakeExternalPlayers, type FakeExternalPlayers } from '../fakeExte
 import { saveDemoSetup } from '../saveDemoSetup';
 import { createBrowserSecretStore } from './createBrowserSecretStore';
 import { createBrowserVideoEngines } from './createBrowserVideoEngines';
+import { inspectBrowserLogo } from './inspectBrowserLogo';
 
 declare global {
   interface Window {
@@ -39,6 +41,7 @@ export async function prepareBrowserServices(defaultSetup: DemoSetup): Promise<A
     database: createDatabase(() => openDatabaseAsync(isEmpty ? ':memory:' : 'yagi.db')),
     secrets: createBrowserSecretStore(),
     connectTvServer: createTvServerConnector(http),
+    inspectLogo: memoizeByCacheKey(inspectBrowserLogo),
     videoEngines: createBrowserVideoEngines(),
     mediaCentreClient: createKodiClient(http),
     createUuid: () => crypto.randomUUID(),

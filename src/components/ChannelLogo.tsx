@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useServices } from '@/hooks/useRuntime';
 import { useServerImage } from '@/hooks/useServerImage';
 import { getChannelInitials } from '@/models/channel';
 import { colors, fontFamilies, sizes } from '@/themes';
@@ -26,11 +27,28 @@ interface ChannelLogoProps {
 /** Shows the channel's initials when it has no icon or the icon cannot be loaded. */
 export function ChannelLogo({ channel, width = 64, hasTile = true }: ChannelLogoProps): ReactNode {
   const { source, attemptKey, handleError } = useServerImage(channel.iconUrl);
+  const { inspectLogo } = useServices();
+  // A URL and not a flag, because a list recycles this component for other channels.
+  const [darkLogoUrl, setDarkLogoUrl] = useState<string>();
+  const isDarkLogo = source !== undefined && source.uri === darkLogoUrl;
   const fontSize = width * INITIALS_SIZE_PER_WIDTH;
+
+  async function detectDarkLogo(): Promise<void> {
+    // A format that cannot be sampled, such as SVG, keeps the usual tile.
+    if (source && (await inspectLogo(source).catch(() => false))) {
+      setDarkLogoUrl(source.uri);
+    }
+  }
+
   return (
     <View
       aria-hidden
-      style={[styles.frame, hasTile && styles.tile, { width, height: width / TILE_ASPECT_RATIO }]}
+      style={[
+        styles.frame,
+        hasTile && styles.tile,
+        isDarkLogo && styles.backdrop,
+        { width, height: width / TILE_ASPECT_RATIO },
+      ]}
     >
       {source ? (
         <Image
@@ -38,6 +56,7 @@ export function ChannelLogo({ channel, width = 64, hasTile = true }: ChannelLogo
           recyclingKey={attemptKey}
           cachePolicy="memory-disk"
           contentFit="contain"
+          onLoad={detectDarkLogo}
           onError={handleError}
           style={styles.image}
         />
@@ -57,6 +76,7 @@ export function ChannelLogo({ channel, width = 64, hasTile = true }: ChannelLogo
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', borderRadius: sizes.radius },
   tile: { backgroundColor: colors.surfaceRaised },
+  backdrop: { backgroundColor: colors.logoBackdrop },
   image: { width: '90%', height: '80%' },
   initials: { fontFamily: fontFamilies.bold, letterSpacing: 0.5 },
 });

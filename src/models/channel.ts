@@ -1,3 +1,5 @@
+import { normalizeSearchText } from '@/utils/text';
+
 /** `5.10` is major 5, minor 10, which is a different channel from `5.1`. */
 export interface ChannelNumber {
   major: number;
@@ -49,4 +51,24 @@ export function getChannelInitials(name: string): string {
 /** `3  North News`, or the name alone for an unnumbered channel. */
 export function formatChannelLabel({ number, name }: Channel): string {
   return number ? `${formatChannelNumber(number)}  ${name}` : name;
+}
+
+/** Returns a function that lists the channels whose name contains a text or whose number starts with it. */
+export function createChannelSearch(channels: Channel[]): (text: string) => Channel[] {
+  const entries = channels.map(channel => ({
+    channel,
+    name: toSearchKey(channel.name),
+    number: formatChannelNumber(channel.number),
+  }));
+  return text => {
+    const key = toSearchKey(text);
+    return entries
+      .filter(({ name, number }) => name.includes(key) || number.startsWith(key))
+      .map(({ channel }) => channel);
+  };
+}
+
+/** Without spaces, `arena2` finds `Arena 2`. */
+function toSearchKey(text: string): string {
+  return normalizeSearchText(text).replaceAll(' ', '');
 }

@@ -1,6 +1,7 @@
 import type { CastService } from './cast/CastService';
 import type { Database } from './database';
 import type { ExternalPlayers } from './externalPlayers/ExternalPlayers';
+import type { InspectLogo } from './logos/LogoInspector';
 import type { MediaCentreClient } from './mediaCentre/MediaCentreClient';
 import type { SecretStore } from './secrets/SecretStore';
 import type { ConnectTvServer } from './tvheadend/TvServerClient';
@@ -11,6 +12,7 @@ export interface AppServices {
   database: Database;
   secrets: SecretStore;
   connectTvServer: ConnectTvServer;
+  inspectLogo: InspectLogo;
   videoEngines: VideoEngines;
   externalPlayers: ExternalPlayers;
   mediaCentreClient: MediaCentreClient;

@@ -5,6 +5,8 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import type { AppServices } from './AppServices';
 import { createDatabase } from './database';
 import { createDeviceExternalPlayers } from './externalPlayers/createDeviceExternalPlayers';
+import { inspectDeviceLogo } from './logos/inspectDeviceLogo';
+import { memoizeByCacheKey } from './logos/LogoInspector';
 import { createKodiClient } from './mediaCentre/createKodiClient';
 import { createDeviceSecretStore } from './secrets/createDeviceSecretStore';
 import { createTvServerConnector } from './tvheadend';
@@ -16,6 +18,7 @@ export function createDeviceServices(): AppServices {
     database: createDatabase(() => openDatabaseAsync('yagi.db')),
     secrets: createDeviceSecretStore(),
     connectTvServer: createTvServerConnector(http),
+    inspectLogo: memoizeByCacheKey(inspectDeviceLogo),
     videoEngines: createDeviceVideoEngines(),
     externalPlayers: createDeviceExternalPlayers(),
     mediaCentreClient: createKodiClient(http),

@@ -10,6 +10,8 @@ export const colors = {
   divider: '#1D1D20',
   track: '#2E2E33',
   outline: '#5A5A60',
+  /** Behind a dark logo. A white one has a contrast of 3 on it, should the detection be wrong. */
+  logoBackdrop: '#939398',
   text: '#F1F1F1',
   textBody: '#D0D0D4',
   textMuted: '#A3A3A8',

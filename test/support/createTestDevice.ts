@@ -45,6 +45,7 @@ export async function createTestDevice(overrides: Partial<AppServices> = {}): Pr
       },
     },
     connectTvServer: createTvServerConnector(http),
+    inspectLogo: async () => false,
     videoEngines,
     externalPlayers,
     mediaCentreClient: createKodiClient(http),

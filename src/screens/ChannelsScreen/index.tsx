@@ -1,7 +1,117 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/layouts/Screen';
+import { ChannelSchedule } from '@/components/channel/ChannelSchedule';
+import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { IconButton } from '@/components/IconButton';
+import { SearchField } from '@/components/SearchField';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useAppSelector } from '@/hooks/useStore';
+import { SplitView } from '@/layouts/SplitView';
+import { TabHeader } from '@/layouts/TabHeader';
+import { createChannelSearch } from '@/models/channel';
+import {
+  selectChannel,
+  selectChannelList,
+  selectFilteredChannels,
+} from '@/store/channels/selectors';
+import { channelsRefreshRequested } from '@/store/channels/slice';
+import { guideRefreshRequested } from '@/store/guide/slice';
+import { recordingsRefreshRequested } from '@/store/recordings/slice';
+
+import { ChannelList } from './ChannelList';
+import { EmptyChannelList } from './EmptyChannelList';
+
+const REFRESH_ACTIONS = [
+  channelsRefreshRequested,
+  guideRefreshRequested,
+  recordingsRefreshRequested,
+];
 
 export function ChannelsScreen(): ReactNode {
-  return <Screen />;
+  const { t } = useTranslation('channels');
+  const navigation = useNavigation();
+  const { isWide } = useBreakpoint();
+  const {
+    items: allChannels,
+    fetchTime,
+    isRefreshing,
+    failure,
+  } = useAppSelector(selectChannelList);
+  const { refresh, refreshControl } = useRefreshControl(isRefreshing, REFRESH_ACTIONS);
+
+  // Undefined while the search field is closed. A search covers every channel, whatever the filter.
+  const [searchText, setSearchText] = useState<string>();
+  const isSearching = searchText !== undefined;
+  const deferredText = useDeferredValue(searchText ?? '');
+  const searchChannels = useMemo(
+    () => (isSearching ? createChannelSearch(allChannels) : undefined),
+    [allChannels, isSearching],
+  );
+  const filteredChannels = useAppSelector(selectFilteredChannels);
+  const channels = useMemo(
+    () => searchChannels?.(deferredText) ?? filteredChannels,
+    [deferredText, filteredChannels, searchChannels],
+  );
+
+  const [selectedUuid, setSelectedUuid] = useState('');
+  const selectedChannel =
+    useAppSelector(state => selectChannel(state, selectedUuid)) ?? channels[0];
+  const openChannel = useCallback(
+    (channelUuid: string) => {
+      setSelectedUuid(channelUuid);
+      if (!isWide) {
+        navigation.navigate('ChannelDetail', { channelUuid });
+      }
+    },
+    [isWide, navigation],
+  );
+
+  const hasData = fetchTime !== undefined;
+  return (
+    <SplitView
+      detail={
+        selectedChannel && (
+          <ChannelSchedule key={selectedChannel.uuid} channel={selectedChannel} isPane />
+        )
+      }
+    >
+      <TabHeader title={t('title')} isRefreshing={isRefreshing && hasData}>
+        {allChannels.length > 0 && (
+          <IconButton
+            icon={isSearching ? 'x' : 'search'}
+            label={t(isSearching ? 'closeSearch' : 'search')}
+            onPress={() => setSearchText(isSearching ? undefined : '')}
+          />
+        )}
+      </TabHeader>
+      {hasData && (
+        <ConnectionBanner fetchTime={fetchTime} refreshFailure={failure} onRetry={refresh} />
+      )}
+      {isSearching && (
+        <SearchField
+          label={t('searchField')}
+          value={searchText}
+          onChangeText={setSearchText}
+          autoFocus
+        />
+      )}
+      <ChannelList
+        channels={channels}
+        selectedUuid={isWide ? selectedChannel?.uuid : undefined}
+        hasFilters={!isSearching && allChannels.length > 0}
+        emptyState={
+          <EmptyChannelList
+            isSearching={isSearching}
+            onClearSearch={() => setSearchText('')}
+            onRefresh={refresh}
+          />
+        }
+        refreshControl={refreshControl}
+        onOpenChannel={openChannel}
+      />
+    </SplitView>
+  );
 }

@@ -1,0 +1,104 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SECONDS_PER_DAY } from '@/configs/time';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useGuideWindow } from '@/hooks/useGuideWindow';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useAppSelector } from '@/hooks/useStore';
+import { useListPadding } from '@/layouts/Screen';
+import type { Channel } from '@/models/channel';
+import type { EpgEvent } from '@/models/epgEvent';
+import {
+  selectChannelGuide,
+  selectCurrentBlockStart,
+  selectNextEvent,
+} from '@/store/guide/selectors';
+import { guideRefreshRequested } from '@/store/guide/slice';
+import { selectSettings } from '@/store/settings/selectors';
+import { insertHeadings } from '@/utils/insertHeadings';
+
+import { ConnectionBanner } from '../ConnectionBanner';
+import { EmptyState, FailureState } from '../EmptyState';
+import { SectionLabel } from '../SectionLabel';
+import { SkeletonRows } from '../SkeletonRows';
+import { ChannelHero } from './ChannelHero';
+import { SCHEDULE_ROW_HEIGHT, ScheduleRow } from './ScheduleRow';
+
+interface ChannelScheduleProps {
+  channel: Channel;
+  /** In a split view, whose list already shows the connection banner. */
+  isPane?: boolean;
+}
+
+/** The current programme of a channel, and its upcoming events by day. */
+export function ChannelSchedule({ channel, isPane = false }: ChannelScheduleProps): ReactNode {
+  const { t } = useTranslation('channels');
+  const { formatDay } = useFormatters();
+  const listPadding = useListPadding();
+  const start = useAppSelector(selectCurrentBlockStart);
+  const dayCount = useAppSelector(state => selectSettings(state).epgDays);
+  const areas = useMemo(
+    () => [{ channelUuids: [channel.uuid], start, stop: start + dayCount * SECONDS_PER_DAY }],
+    [channel.uuid, dayCount, start],
+  );
+  const { isLoading, failure } = useGuideWindow(areas);
+  const { refresh, refreshControl } = useRefreshControl(isLoading, [guideRefreshRequested]);
+  const guide = useAppSelector(state => selectChannelGuide(state, channel.uuid));
+  const nextStart = useAppSelector(
+    state => selectNextEvent(state, channel.uuid)?.start ?? Infinity,
+  );
+
+  const items = useMemo(() => {
+    const upcomingEvents = guide.events.filter(event => event.start >= nextStart);
+    return insertHeadings(upcomingEvents, event => formatDay(event.start));
+  }, [formatDay, guide.events, nextStart]);
+
+  function renderEmptySchedule(): ReactNode {
+    if (failure) {
+      return <FailureState failure={failure} onRetry={refresh} />;
+    }
+    if (isLoading) {
+      return (
+        <SkeletonRows rowHeight={SCHEDULE_ROW_HEIGHT} leadingSize={{ width: 48, height: 14 }} />
+      );
+    }
+    return (
+      <EmptyState
+        icon="calendar-off"
+        title={t('noSchedule.title')}
+        message={t('noSchedule.message')}
+      />
+    );
+  }
+
+  return (
+    <>
+      {!isPane && (
+        <ConnectionBanner
+          fetchTime={guide.blockFetchTimes[start]}
+          refreshFailure={items.length > 0 ? failure : undefined}
+          onRetry={refresh}
+        />
+      )}
+      <FlashList
+        data={items}
+        keyExtractor={getItemKey}
+        getItemType={item => typeof item}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? <SectionLabel title={item} /> : <ScheduleRow event={item} />
+        }
+        ListHeaderComponent={<ChannelHero channel={channel} isPane={isPane} />}
+        ListEmptyComponent={<>{renderEmptySchedule()}</>}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        contentContainerStyle={listPadding}
+      />
+    </>
+  );
+}
+
+function getItemKey(item: string | EpgEvent): string {
+  return typeof item === 'string' ? item : String(item.eventId);
+}

@@ -1,0 +1,105 @@
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+  type ViewToken,
+} from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { type RefreshControlProps, StyleSheet, View } from 'react-native';
+
+import { ChannelFilterChips } from '@/components/ChannelFilterChips';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useNowAndNextWindow } from '@/hooks/useGuideWindow';
+import { useVisibleChannels } from '@/hooks/useVisibleChannels';
+import { useListPadding } from '@/layouts/Screen';
+import type { Channel } from '@/models/channel';
+import { spacing } from '@/themes';
+
+import { ChannelRow } from './ChannelRow';
+import { RecentChannelsRail } from './RecentChannelsRail';
+
+interface ChannelListProps {
+  channels: Channel[];
+  selectedUuid: string | undefined;
+  /** Shows the rail and the filter chips above the rows. */
+  hasFilters: boolean;
+  emptyState: ReactElement;
+  refreshControl: ReactElement<RefreshControlProps>;
+  onOpenChannel: (channelUuid: string) => void;
+}
+
+export function ChannelList({
+  channels,
+  selectedUuid,
+  hasFilters,
+  emptyState,
+  refreshControl,
+  onOpenChannel,
+}: ChannelListProps): ReactNode {
+  const { isCompact, isWide, isShort } = useBreakpoint();
+  const listPadding = useListPadding();
+  const listRef = useRef<FlashListRef<Channel>>(null);
+  useScrollToTop(listRef);
+  const { visibleUuids, neighbourUuids, setVisibleRows } = useVisibleChannels(channels);
+  const hasGuideFailed = useNowAndNextWindow(visibleUuids, neighbourUuids).failure !== undefined;
+
+  // New search results start at the top. The chips are only reachable there anyway.
+  const firstUuid = channels[0]?.uuid;
+  useEffect(() => {
+    if (!hasFilters) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [firstUuid, hasFilters]);
+
+  const trackVisibleRows = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<Channel>[] }) => {
+      const indices = viewableItems.flatMap(({ index }) => index ?? []);
+      if (indices.length > 0) {
+        setVisibleRows(Math.min(...indices), Math.max(...indices));
+      }
+    },
+    [setVisibleRows],
+  );
+
+  const renderRow = useCallback(
+    ({ item }: ListRenderItemInfo<Channel>) => (
+      <ChannelRow
+        channel={item}
+        isSelected={item.uuid === selectedUuid}
+        hasGuideFailed={hasGuideFailed}
+        onOpen={onOpenChannel}
+      />
+    ),
+    [hasGuideFailed, onOpenChannel, selectedUuid],
+  );
+
+  const header = (
+    <View style={styles.header}>
+      {!isWide && !isShort && <RecentChannelsRail />}
+      <ChannelFilterChips />
+    </View>
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={channels}
+      numColumns={isCompact || isWide ? 1 : 2}
+      keyExtractor={channel => channel.uuid}
+      renderItem={renderRow}
+      onViewableItemsChanged={trackVisibleRows}
+      ListHeaderComponent={hasFilters ? header : undefined}
+      ListEmptyComponent={emptyState}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={listPadding}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs, paddingBottom: spacing.xs },
+});

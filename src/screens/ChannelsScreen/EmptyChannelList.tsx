@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, FailureState } from '@/components/EmptyState';
+import { SkeletonRows } from '@/components/SkeletonRows';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectChannelList } from '@/store/channels/selectors';
+import { ALL_CHANNELS, channelFilterChanged } from '@/store/channels/slice';
+
+import { CHANNEL_ROW_HEIGHT } from './ChannelRow';
+
+interface EmptyChannelListProps {
+  isSearching: boolean;
+  onClearSearch: () => void;
+  onRefresh: () => void;
+}
+
+/** Says why the list has no rows. */
+export function EmptyChannelList({
+  isSearching,
+  onClearSearch,
+  onRefresh,
+}: EmptyChannelListProps): ReactNode {
+  const { t } = useTranslation('channels');
+  const dispatch = useAppDispatch();
+  const { items, fetchTime, isRefreshing, failure } = useAppSelector(selectChannelList);
+
+  if (fetchTime === undefined) {
+    return failure && !isRefreshing ? (
+      <FailureState failure={failure} onRetry={onRefresh} />
+    ) : (
+      <SkeletonRows
+        rowCount={10}
+        rowHeight={CHANNEL_ROW_HEIGHT}
+        leadingSize={{ width: 64, height: 48 }}
+      />
+    );
+  }
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        icon="tv"
+        title={t('empty.title')}
+        message={t('empty.message')}
+        action={{
+          title: t('refresh'),
+          icon: 'rotate-cw',
+          isPending: isRefreshing,
+          onPress: onRefresh,
+        }}
+      />
+    );
+  }
+  if (isSearching) {
+    return (
+      <EmptyState
+        icon="search-x"
+        title={t('noMatch.title')}
+        message={t('noMatch.message')}
+        action={{ title: t('showAll'), onPress: onClearSearch }}
+      />
+    );
+  }
+  // A tag without channels is not offered, so only the favourites filter can be empty.
+  return (
+    <EmptyState
+      icon="star"
+      title={t('noFavourites.title')}
+      message={t('noFavourites.message')}
+      action={{ title: t('showAll'), onPress: () => dispatch(channelFilterChanged(ALL_CHANNELS)) }}
+    />
+  );
+}
