@@ -11,6 +11,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'label' 
   title: string;
   caption?: string;
   icon?: IconName;
+  /** Drawn in the position of `icon`. */
+  leading?: ReactNode;
   isDestructive?: boolean;
   /** Makes the row a radio button, with a tick when it is true. */
   isChecked?: boolean;
@@ -24,6 +26,7 @@ export function ListRow({
   title,
   caption,
   icon,
+  leading,
   isDestructive = false,
   isChecked,
   isPending = false,
@@ -43,7 +46,7 @@ export function ListRow({
       style={[styles.row, style]}
       {...touchableProps}
     >
-      {icon && <Icon name={icon} color={color} />}
+      {icon ? <Icon name={icon} color={color} /> : leading}
       <View style={styles.text}>
         <AppText variant="rowTitle" color={color}>
           {title}

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Artwork, type ArtworkProps } from './Artwork';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const RAIL_CARD_WIDTH = 216;
+export const RAIL_CARD_WIDTH = 216;
 
 interface ProgrammeCardProps
   extends Omit<ArtworkProps, 'style'>, Omit<TouchableProps, 'children' | 'feedback'> {
