@@ -30,11 +30,14 @@ export function Chip({ title, isSelected, icon, isOnSurface, onPress }: ChipProp
   );
 }
 
+interface ChipRowProps extends PropsWithChildren {
+  ref?: Ref<ScrollView>;
+  /** False when the row follows another control. */
+  hasLeadingGutter?: boolean;
+}
+
 /** A horizontally scrolling row of chips, with the screen gutter. */
-export function ChipRow({
-  ref,
-  children,
-}: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactNode {
+export function ChipRow({ ref, hasLeadingGutter = true, children }: ChipRowProps): ReactNode {
   return (
     <ScrollView
       ref={ref}
@@ -42,7 +45,7 @@ export function ChipRow({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
-      contentContainerStyle={styles.rowContent}
+      contentContainerStyle={[styles.rowContent, !hasLeadingGutter && styles.flush]}
     >
       {children}
     </ScrollView>
@@ -68,4 +71,5 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1, fontFamily: fontFamilies.medium },
   row: { flexGrow: 0, flexShrink: 0 },
   rowContent: { gap: spacing.sm, paddingHorizontal: sizes.gutter },
+  flush: { paddingLeft: 0 },
 });
