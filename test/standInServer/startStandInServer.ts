@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { setTimeout as delay } from 'node:timers/promises';
+import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 
 import { createContext } from './context';
 import { createApp } from './http/createApp';
@@ -68,8 +68,9 @@ export async function startStandInServer(options: StandInOptions = {}): Promise<
       const closed = once(httpServer.close(), 'close');
       httpServer.closeAllConnections();
       await closed;
-      // A client in this process needs a turn of the event loop to notice its closed connections.
-      await delay(1);
+      // An in-process client notices its closed connections in the I/O phase between two turns.
+      await waitForNextTurn();
+      await waitForNextTurn();
     }
   }
 

@@ -15,6 +15,12 @@ export const SERVER_INFO_PATH = '/api/serverinfo';
 
 const MAX_AUTH_RETRY_COUNT = 2;
 
+/**
+ * Each idle connection repeats the expired nonce once, and a phone keeps up to six. A login counts
+ * as wrong only after enough retries to close them all.
+ */
+const MAX_LOGIN_CHECK_RETRY_COUNT = 4;
+
 /** The server rejects a Digest header whose `uri` exceeds 1,019 bytes. */
 const MAX_GET_URI_LENGTH = 1_000;
 
@@ -65,7 +71,7 @@ export class HttpSession {
   /** Reads a path that needs only the web interface right, so a rejection means a wrong login. */
   async readWithLoginCheck(path: string, signal?: AbortSignal): Promise<string> {
     const request = createGetRequest(path, { signal });
-    const { response } = await this.sendWithRetries(request);
+    const { response } = await this.sendWithRetries(request, MAX_LOGIN_CHECK_RETRY_COUNT);
     return extractBody(request, response, 'auth');
   }
 
@@ -84,11 +90,11 @@ export class HttpSession {
   }
 
   private async requestBody(request: SessionRequest): Promise<string> {
-    let { response, usedState } = await this.sendWithRetries(request);
+    let { response, usedState } = await this.sendWithRetries(request, MAX_AUTH_RETRY_COUNT);
     if (isRejection(response)) {
       // The status does not tell a wrong login from a missing right on every version.
       await this.readWithLoginCheck(ACCESS_PATH, request.signal);
-      // Each pooled connection repeats the expired nonce once, which can use up the retries.
+      // The check can have renewed a nonce that the retries did not.
       if (usedState !== this.authenticator.state) {
         response = await this.sendAttempt(request);
       }
@@ -96,7 +102,7 @@ export class HttpSession {
     return extractBody(request, response, 'forbidden');
   }
 
-  private async sendWithRetries(request: SessionRequest): Promise<Attempt> {
+  private async sendWithRetries(request: SessionRequest, maxRetryCount: number): Promise<Attempt> {
     for (let retryCount = 0; ; retryCount++) {
       const usedState = this.authenticator.state;
       const response = await this.sendAttempt(request);
@@ -105,7 +111,7 @@ export class HttpSession {
         return { response, usedState };
       }
       const canRetry = this.authenticator.recordRejection(usedState, response.challenge);
-      if (!canRetry || retryCount === MAX_AUTH_RETRY_COUNT) {
+      if (!canRetry || retryCount === maxRetryCount) {
         return { response, usedState };
       }
     }
