@@ -70,7 +70,7 @@ export function ControlsOverlay({
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.videoScrim },
   controls: { flexGrow: 1, flexShrink: 1, pointerEvents: 'box-none' },
   inert: { pointerEvents: 'none' },
   centre: {

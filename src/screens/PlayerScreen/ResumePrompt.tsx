@@ -69,7 +69,7 @@ export function ResumePrompt({ target, resumeSeconds, onChoose }: ResumePromptPr
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
-  overlay: { flex: 1, backgroundColor: colors.scrim },
+  overlay: { flex: 1, backgroundColor: colors.videoScrim },
   content: {
     flexGrow: 1,
     maxWidth: 480,

@@ -10,6 +10,7 @@ import type { Recording } from '@/models/recording';
 import type { StreamTarget } from '@/models/stream';
 import { selectChannel } from '@/store/channels/selectors';
 import { selectCurrentEvent, selectNextEvent } from '@/store/guide/selectors';
+import { selectMux } from '@/store/muxes/selectors';
 import { selectRecording } from '@/store/recordings/selectors';
 import { formatTitle } from '@/utils/formatters';
 import { joinDetails } from '@/utils/text';
@@ -34,6 +35,7 @@ export function usePlayerSubject({ kind, uuid }: StreamTarget): PlayerSubject {
   const event = useAppSelector(state => selectCurrentEvent(state, uuid));
   const nextEvent = useAppSelector(state => selectNextEvent(state, uuid));
   const recording = useAppSelector(state => selectRecording(state, uuid));
+  const mux = useAppSelector(state => selectMux(state, uuid));
   useNowAndNextWindow(useMemo(() => (kind === 'channel' ? [uuid] : []), [kind, uuid]));
 
   if (channel) {
@@ -50,5 +52,5 @@ export function usePlayerSubject({ kind, uuid }: StreamTarget): PlayerSubject {
     const origin = joinDetails(recording.channelName, formatDayAndTime(recording.start));
     return { title: formatTitle(recording), origin, recording, programme: recording };
   }
-  return { title: t('common:untitled'), origin: '' };
+  return { title: mux?.name ?? t('common:untitled'), origin: mux?.networkName ?? '' };
 }
