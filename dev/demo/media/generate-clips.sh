@@ -45,7 +45,9 @@ generate_live_clip lighthouse -map 1:a -metadata:s:a:1 language=deu
 for name in aurora balloons city-night concert newsroom planet stadium viaduct; do
   generate_live_clip "$name"
 done
-run_ffmpeg -f lavfi -i "$(print_tone_source 330)" "${AUDIO_OPTIONS[@]}" -f mpegts clips/radio.mpegts
+# One audio frame in each PES packet lets the stand-in compute the exact duration of the loop.
+run_ffmpeg -f lavfi -i "$(print_tone_source 330)" "${AUDIO_OPTIONS[@]}" \
+  -f mpegts -pes_payload_size 0 -muxdelay 0 clips/radio.mpegts
 for name in harbour-moon forest-mist; do
   generate_recording_clip "$name"
 done

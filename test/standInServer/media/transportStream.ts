@@ -9,8 +9,10 @@ const PACKET_BYTES = 188;
 const TICKS_PER_MS = 90;
 const TIMESTAMP_MODULUS = 2 ** 33;
 const PES_START_CODE = 0x000001;
+/** The upper four bits of a PES stream id. */
+const STREAM_ID_PREFIXES = { video: 0xe, audio: 0xc };
 
-/** The packets from the start of one video frame to the start of the next. */
+/** The packets from the start of one frame to the start of the next. */
 interface Segment {
   bytes: Buffer;
   offsetMs: number;
@@ -62,12 +64,16 @@ function splitPackets(bytes: Buffer): Buffer[] {
   );
 }
 
-function findVideoFrames(bytes: Buffer): { byteOffset: number; ticks: number }[] {
+function findFrames(
+  bytes: Buffer,
+  streamIdPrefix: number,
+): { byteOffset: number; ticks: number }[] {
   return splitPackets(bytes).flatMap((packet, index) => {
     const decodeTimeOffset = findTimestampOffsets(packet).at(-1);
-    const isVideoFrame =
-      decodeTimeOffset !== undefined && packet.readUInt8(getPayloadOffset(packet) + 3) >> 4 === 0xe;
-    return isVideoFrame
+    const isFrame =
+      decodeTimeOffset !== undefined &&
+      packet.readUInt8(getPayloadOffset(packet) + 3) >> 4 === streamIdPrefix;
+    return isFrame
       ? [{ byteOffset: index * PACKET_BYTES, ticks: readTimestamp(packet, decodeTimeOffset) }]
       : [];
   });
@@ -83,10 +89,12 @@ export class ClipLoop {
 
   constructor(clipPath: string) {
     const bytes = readFileSync(clipPath);
-    const frames = findVideoFrames(bytes);
+    const videoFrames = findFrames(bytes, STREAM_ID_PREFIXES.video);
+    const frames =
+      videoFrames.length > 0 ? videoFrames : findFrames(bytes, STREAM_ID_PREFIXES.audio);
     const [firstFrame, secondFrame] = frames;
     if (!firstFrame || !secondFrame) {
-      throw new Error(`clipPath ${clipPath} is not an MPEG-TS file with video frames`);
+      throw new Error(`clipPath ${clipPath} is not an MPEG-TS file with video or audio frames`);
     }
     const lastFrameTicks = frames.at(-1)?.ticks ?? 0;
     const frameTicks = secondFrame.ticks - firstFrame.ticks;
