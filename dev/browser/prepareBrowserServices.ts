@@ -11,6 +11,7 @@ import type { DemoSetup } from '../demoSetup';
 import { createFakeCastService, type FakeCastService } from '../fakeCastService';
 import { createFakeExternalPlayers, type FakeExternalPlayers } from '../fakeExternalPlayers';
 import { saveDemoSetup } from '../saveDemoSetup';
+import { acquireDatabaseLock } from './acquireDatabaseLock';
 import { createBrowserSecretStore } from './createBrowserSecretStore';
 import { createBrowserVideoEngines } from './createBrowserVideoEngines';
 import { inspectBrowserLogo } from './inspectBrowserLogo';
@@ -27,6 +28,7 @@ declare global {
  * `?setup=JSON` replaces `defaultSetup`, which gives each end-to-end test its own servers.
  */
 export async function prepareBrowserServices(defaultSetup: DemoSetup): Promise<AppServices> {
+  await acquireDatabaseLock();
   const query = new URLSearchParams(location.search);
   const isEmpty = query.has('empty');
   // Unlike XMLHttpRequest, fetch without credentials never opens the browser's login dialog.
