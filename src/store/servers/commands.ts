@@ -6,6 +6,7 @@ import type { StreamProfile } from '@/models/stream';
 import { getServices } from '../context';
 import { callAbortable, callCache, callDatabase } from '../effects';
 import { saveInBackground } from '../lifecycle/sagas';
+import { saveWithPassword } from '../passwords';
 import { selectActiveServerId, selectServer } from './selectors';
 import { activeServerChanged, serverDeleted, serverSaved } from './slice';
 
@@ -27,11 +28,6 @@ export function* testServer(login: ServerLogin): SagaGenerator<ServerTestResult>
     ]);
     return { info: client.info, channelCount: channels.length, profiles };
   });
-}
-
-export function* readServerPassword(serverId: string): SagaGenerator<string> {
-  const { secrets } = yield* getServices();
-  return yield* call(() => secrets.getPassword(serverId));
 }
 
 /**
@@ -57,7 +53,7 @@ export function* saveServer(
     info: info ?? (hasSameData ? previous.info : undefined),
     createdAt: previous?.createdAt ?? new Date().toISOString(),
   };
-  yield* storeServer(server, password);
+  yield* saveWithPassword(server.id, password, database => database.servers.save(server));
   yield* put(serverSaved(server));
 
   if (previous && !hasSameData) {
@@ -69,19 +65,6 @@ export function* saveServer(
     yield* put(activeServerChanged(server.id));
   } else if (activeId === undefined) {
     yield* activateServer(server.id);
-  }
-}
-
-/** Restores the previous password when the server's row cannot be written. */
-function* storeServer(server: Server, password: string): SagaGenerator<void> {
-  const { secrets } = yield* getServices();
-  const previousPassword = yield* readServerPassword(server.id);
-  yield* call(() => secrets.setPassword(server.id, password));
-  try {
-    yield* callDatabase(database => database.servers.save(server));
-  } catch (error) {
-    yield* call(() => secrets.setPassword(server.id, previousPassword));
-    throw error;
   }
 }
 
