@@ -40,3 +40,7 @@ export type MediaCentreFailureKind =
   | 'rejected'
   /** The media centre accepted the URL, but did not start to play it. */
   | 'notPlaying';
+
+/** A media centre's failure is returned and not thrown, because it is not a TV server failure. */
+export type MediaCentreResult<Value> =
+  { isSuccess: true; value: Value } | { isSuccess: false; failureKind: MediaCentreFailureKind };

@@ -5,6 +5,12 @@ export interface StreamTarget {
   profile?: string;
 }
 
+/** A stream with the title that another app or device shows for it. */
+export interface NamedStream {
+  target: StreamTarget;
+  title: string;
+}
+
 export interface StreamProfile {
   uuid: string;
   name: string;

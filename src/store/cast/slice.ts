@@ -1,14 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { StreamTarget } from '@/models/stream';
+import type { NamedStream } from '@/models/stream';
 import type { CastReceiver } from '@/services/cast/CastService';
 
-export interface CastRequest {
-  target: StreamTarget;
-  title: string;
-}
-
-export interface CastSession extends CastRequest {
+export interface CastSession extends NamedStream {
   status: 'connecting' | 'playing';
 }
 
@@ -29,7 +24,7 @@ export const castSlice = createSlice({
       state.receiver = payload;
     },
     /** Replaces any session. */
-    castRequested(state, { payload }: PayloadAction<CastRequest>) {
+    castRequested(state, { payload }: PayloadAction<NamedStream>) {
       state.session = { ...payload, status: 'connecting' };
     },
     castStarted(state) {

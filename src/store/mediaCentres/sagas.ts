@@ -3,9 +3,9 @@ import { call, put, type SagaGenerator } from 'typed-redux-saga';
 import type {
   MediaCentre,
   MediaCentreDraft,
-  MediaCentreFailureKind,
   MediaCentreInfo,
   MediaCentreLogin,
+  MediaCentreResult,
 } from '@/models/mediaCentre';
 import type { StreamTarget } from '@/models/stream';
 import type { MediaCentreClient } from '@/services/mediaCentre/MediaCentreClient';
@@ -14,33 +14,20 @@ import { MediaCentreError } from '@/services/mediaCentre/MediaCentreError';
 import { callServer } from '../connection/callServer';
 import { getServices } from '../context';
 import { callDatabase } from '../effects';
+import { readPassword, saveWithPassword } from '../passwords';
 import { getActiveServer } from '../servers/getActiveServer';
 import { mediaCentreDeleted, mediaCentreSaved } from './slice';
-
-/** A media centre's failure is returned and not thrown, because it is not a TV server failure. */
-export type MediaCentreResult<Value> =
-  { isSuccess: true; value: Value } | { isSuccess: false; failureKind: MediaCentreFailureKind };
-
-export function* getMediaCentrePassword(id: string): SagaGenerator<string> {
-  const { secrets } = yield* getServices();
-  return yield* call(() => secrets.getPassword(id));
-}
 
 /** Without `existingId`, adds a media centre. */
 export function* saveMediaCentre(
   { password, ...fields }: MediaCentreDraft,
   existingId?: string,
 ): SagaGenerator<void> {
-  const { secrets, createUuid } = yield* getServices();
+  const { createUuid } = yield* getServices();
   const mediaCentre = { ...fields, id: existingId ?? createUuid(), hasPassword: password !== '' };
-  const previousPassword = yield* getMediaCentrePassword(mediaCentre.id);
-  yield* call(() => secrets.setPassword(mediaCentre.id, password));
-  try {
-    yield* callDatabase(database => database.mediaCentres.save(mediaCentre));
-  } catch (error) {
-    yield* call(() => secrets.setPassword(mediaCentre.id, previousPassword));
-    throw error;
-  }
+  yield* saveWithPassword(mediaCentre.id, password, database =>
+    database.mediaCentres.save(mediaCentre),
+  );
   yield* put(mediaCentreSaved(mediaCentre));
 }
 
@@ -77,7 +64,7 @@ export function* playOnMediaCentre(
 }
 
 function* getLogin({ id, host, port, username }: MediaCentre): SagaGenerator<MediaCentreLogin> {
-  return { host, port, username, password: yield* getMediaCentrePassword(id) };
+  return { host, port, username, password: yield* readPassword(id) };
 }
 
 function* callMediaCentre<Value>(
