@@ -1,7 +1,58 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/layouts/Screen';
+import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { EmptyState } from '@/components/EmptyState';
+import { Sheet } from '@/components/Sheet';
+import { useAppSelector } from '@/hooks/useStore';
+import type { StreamTarget } from '@/models/stream';
+import type { ScreenProps } from '@/navigation/routes';
+import { selectDefaultProfileName } from '@/store/playTargets/selectors';
 
-export function PlaySheetScreen(): ReactNode {
-  return <Screen />;
+import { PlayTargetList } from './PlayTargetList';
+import { ProfilePicker } from './ProfilePicker';
+import { StreamHeader } from './StreamHeader';
+import { useStreamSummary } from './useStreamSummary';
+import { WatchButtons } from './WatchButtons';
+
+export function PlaySheetScreen({ navigation, route }: ScreenProps<'PlaySheet'>): ReactNode {
+  const { t } = useTranslation(['playSheet', 'common']);
+  const { kind, uuid } = route.params.target;
+  const summary = useStreamSummary(route.params.target);
+  const defaultProfile = useAppSelector(selectDefaultProfileName);
+  const [chosenProfile, setChosenProfile] = useState(route.params.target.profile);
+  const profile = chosenProfile ?? defaultProfile;
+  const target: StreamTarget = kind === 'channel' ? { kind, uuid, profile } : { kind, uuid };
+
+  /** A target can finish after the user has left the sheet, and must not close another screen. */
+  function closeSheet(): void {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  if (!summary) {
+    return (
+      <Sheet onClose={closeSheet}>
+        <EmptyState
+          icon="circle-slash"
+          title={t('removed.title')}
+          message={t('removed.message')}
+          action={{ title: t('common:back'), onPress: closeSheet }}
+        />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet onClose={closeSheet}>
+      <StreamHeader summary={summary} />
+      <ConnectionBanner />
+      <WatchButtons
+        resumeSeconds={summary.resumeSeconds}
+        onWatch={startSeconds => navigation.replace('Player', { target, startSeconds })}
+      />
+      <PlayTargetList stream={{ target, title: summary.streamTitle }} onClose={closeSheet} />
+      {kind === 'channel' && <ProfilePicker selectedName={profile} onSelect={setChosenProfile} />}
+    </Sheet>
+  );
 }
