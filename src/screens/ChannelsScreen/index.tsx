@@ -3,9 +3,11 @@ import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from
 import { useTranslation } from 'react-i18next';
 
 import { ChannelSchedule } from '@/components/channel/ChannelSchedule';
+import { EmptyChannelList } from '@/components/channel/EmptyChannelList';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { IconButton } from '@/components/IconButton';
 import { SearchField } from '@/components/SearchField';
+import { SkeletonRows } from '@/components/SkeletonRows';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useAppSelector } from '@/hooks/useStore';
@@ -22,7 +24,7 @@ import { guideRefreshRequested } from '@/store/guide/slice';
 import { recordingsRefreshRequested } from '@/store/recordings/slice';
 
 import { ChannelList } from './ChannelList';
-import { EmptyChannelList } from './EmptyChannelList';
+import { CHANNEL_ROW_HEIGHT } from './ChannelRow';
 
 const REFRESH_ACTIONS = [
   channelsRefreshRequested,
@@ -104,6 +106,13 @@ export function ChannelsScreen(): ReactNode {
         hasFilters={!isSearching && allChannels.length > 0}
         emptyState={
           <EmptyChannelList
+            skeleton={
+              <SkeletonRows
+                rowCount={10}
+                rowHeight={CHANNEL_ROW_HEIGHT}
+                leadingSize={{ width: 64, height: 48 }}
+              />
+            }
             isSearching={isSearching}
             onClearSearch={() => setSearchText('')}
             onRefresh={refresh}

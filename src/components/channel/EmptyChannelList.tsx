@@ -2,21 +2,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FailureState } from '@/components/EmptyState';
-import { SkeletonRows } from '@/components/SkeletonRows';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectChannelList } from '@/store/channels/selectors';
 import { ALL_CHANNELS, channelFilterChanged } from '@/store/channels/slice';
 
-import { CHANNEL_ROW_HEIGHT } from './ChannelRow';
-
 interface EmptyChannelListProps {
-  isSearching: boolean;
-  onClearSearch: () => void;
+  /** Shown until the channels have been loaded. */
+  skeleton: ReactNode;
+  isSearching?: boolean;
+  onClearSearch?: () => void;
   onRefresh: () => void;
 }
 
 /** Says why the list has no rows. */
 export function EmptyChannelList({
+  skeleton,
   isSearching,
   onClearSearch,
   onRefresh,
@@ -29,11 +29,7 @@ export function EmptyChannelList({
     return failure && !isRefreshing ? (
       <FailureState failure={failure} onRetry={onRefresh} />
     ) : (
-      <SkeletonRows
-        rowCount={10}
-        rowHeight={CHANNEL_ROW_HEIGHT}
-        leadingSize={{ width: 64, height: 48 }}
-      />
+      skeleton
     );
   }
   if (items.length === 0) {
@@ -51,7 +47,7 @@ export function EmptyChannelList({
       />
     );
   }
-  if (isSearching) {
+  if (isSearching && onClearSearch) {
     return (
       <EmptyState
         icon="search-x"

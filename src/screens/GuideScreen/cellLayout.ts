@@ -1,0 +1,80 @@
+import { GUIDE_BLOCK_SECONDS } from '@/configs/guide';
+import { type EpgEvent, isOverlapping, type TimeRange } from '@/models/epgEvent';
+import { type ChannelGuide, listBlockStarts } from '@/models/guide';
+
+/** The range of a cell differs from that of its event where events overlap. */
+export interface EventSpan extends TimeRange {
+  kind: 'event';
+  event: EpgEvent;
+}
+
+/** Time without an event: the guide has a `gap` there, or that part of it is `unloaded`. */
+export interface EmptySpan extends TimeRange {
+  kind: 'gap' | 'unloaded';
+}
+
+export type CellSpan = EventSpan | EmptySpan;
+
+/**
+ * Returns adjacent cells that cover `range`. An event cell can extend beyond `range`, so that it
+ * keeps its size while the user scrolls.
+ */
+export function layOutCells(guide: ChannelGuide, range: TimeRange): CellSpan[] {
+  const eventSpans = layOutEvents(guide.events).filter(span => isOverlapping(span, range));
+  const spans: CellSpan[] = [];
+  let start = range.start;
+  for (const span of eventSpans) {
+    spans.push(...layOutEmptyTime(guide, { start, stop: span.start }), span);
+    start = span.stop;
+  }
+  return [...spans, ...layOutEmptyTime(guide, { start, stop: range.stop })];
+}
+
+/** An event gives way to the next one. Events with the same start share their time equally. */
+function layOutEvents(sortedEvents: EpgEvent[]): EventSpan[] {
+  const eventsByStart = new Map<number, EpgEvent[]>();
+  for (const event of sortedEvents.filter(({ start, stop }) => start < stop)) {
+    eventsByStart.set(event.start, [...(eventsByStart.get(event.start) ?? []), event]);
+  }
+  const starts = [...eventsByStart.keys()];
+  return [...eventsByStart].flatMap(([start, events], groupIndex) => {
+    const latestStop = Math.max(...events.map(event => event.stop));
+    const durationSeconds = Math.min(latestStop, starts[groupIndex + 1] ?? Infinity) - start;
+    return events.map((event, index) => ({
+      kind: 'event',
+      event,
+      start: start + (durationSeconds * index) / events.length,
+      stop: start + (durationSeconds * (index + 1)) / events.length,
+    }));
+  });
+}
+
+function layOutEmptyTime(guide: ChannelGuide, range: TimeRange): EmptySpan[] {
+  if (range.start >= range.stop) {
+    return [];
+  }
+  const spans: EmptySpan[] = [];
+  for (const blockStart of listBlockStarts(range)) {
+    const kind = blockStart in guide.blockFetchTimes ? 'gap' : 'unloaded';
+    const stop = Math.min(blockStart + GUIDE_BLOCK_SECONDS, range.stop);
+    const previousSpan = spans.at(-1);
+    if (previousSpan?.kind === kind) {
+      previousSpan.stop = stop;
+    } else {
+      spans.push({ kind, start: Math.max(blockStart, range.start), stop });
+    }
+  }
+  return spans;
+}
+
+/**
+ * Returns how far the touch target of a cell of `width` extends into one neighbour, in order to
+ * reach `targetWidth`. It takes at most a third of the neighbour, which must stay reachable.
+ */
+export function calculateHitSlop(
+  width: number,
+  neighbourWidth: number,
+  targetWidth: number,
+): number {
+  return Math.max(Math.min((targetWidth - width) / 2, neighbourWidth / 3), 0);
+}
