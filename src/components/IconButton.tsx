@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { type ColorName, colors, sizes } from '@/themes';
 
@@ -10,6 +10,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children' | 'feedback'> 
   icon: IconName;
   color?: ColorName;
   size?: number;
+  isPending?: boolean;
   /** `outlined` stands beside a Button; `overlay` stands on artwork or video. */
   variant?: 'plain' | 'outlined' | 'overlay';
 }
@@ -19,11 +20,15 @@ export function IconButton({
   color,
   size,
   variant = 'plain',
+  isPending = false,
+  onPress,
   style,
   ...touchableProps
 }: IconButtonProps): ReactNode {
   return (
     <Touchable
+      aria-busy={isPending}
+      onPress={isPending ? undefined : onPress}
       style={[
         styles.button,
         variant === 'outlined' && styles.outlined,
@@ -32,7 +37,11 @@ export function IconButton({
       ]}
       {...touchableProps}
     >
-      <Icon name={icon} color={color} size={size} />
+      {isPending ? (
+        <ActivityIndicator size="small" color={colors.text} />
+      ) : (
+        <Icon name={icon} color={color} size={size} />
+      )}
     </Touchable>
   );
 }

@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useAppSelector } from '@/hooks/useStore';
 import { type EpgEvent, isRunning } from '@/models/epgEvent';
 import { selectIsOffline } from '@/store/connection/selectors';
 import { selectNowSeconds } from '@/store/lifecycle/selectors';
 import { selectCanRecord } from '@/store/servers/selectors';
-import { spacing } from '@/themes';
 
 import { Button } from '../Button';
+import { ActionRow, useActionButtonStyle } from '../programme/ActionRow';
 import { RecordButton } from '../recording/RecordButton';
 import { RecordSeriesButton } from '../recording/RecordSeriesButton';
 
@@ -19,7 +17,7 @@ import { RecordSeriesButton } from '../recording/RecordSeriesButton';
 export function EventActions({ event }: { event: EpgEvent }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isCompact, isShort } = useBreakpoint();
+  const buttonStyle = useActionButtonStyle();
   const isLive = useAppSelector(state => isRunning(event, selectNowSeconds(state)));
   const isOffline = useAppSelector(selectIsOffline);
   const canRecord = useAppSelector(selectCanRecord);
@@ -27,9 +25,8 @@ export function EventActions({ event }: { event: EpgEvent }): ReactNode {
     return null;
   }
 
-  const buttonStyle = isCompact || isShort ? styles.phoneButton : styles.tabletButton;
   return (
-    <View style={styles.actions}>
+    <ActionRow>
       {isLive && (
         <Button
           title={t('watch')}
@@ -46,12 +43,6 @@ export function EventActions({ event }: { event: EpgEvent }): ReactNode {
       )}
       <RecordButton event={event} style={buttonStyle} />
       <RecordSeriesButton event={event} style={buttonStyle} />
-    </View>
+    </ActionRow>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  phoneButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
-  tabletButton: { minWidth: 128 },
-});

@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import { type EpgEvent, getEventPhase } from '@/models/epgEvent';
 import { selectNowSeconds } from '@/store/lifecycle/selectors';
 import { selectEventRecording } from '@/store/recordings/selectors';
-import { spacing } from '@/themes';
 import { formatDuration } from '@/utils/formatters';
 import { joinDetails } from '@/utils/text';
 
-import { AppText } from '../AppText';
 import { Badge } from '../Badge';
+import { ProgrammeOverline } from '../programme/ProgrammeOverline';
 import { RecordingBadge } from '../RecordingIndicator';
 
 interface EventOverlineProps {
@@ -34,18 +32,10 @@ export function EventOverline({ event, channel }: EventOverlineProps): ReactNode
       ? joinDetails(formatTimeRange(event), t('timeLeft', { duration }))
       : joinDetails(`${formatDayAndTime(event.start)} – ${formatTime(event.stop)}`, duration);
   return (
-    <View style={styles.overline}>
+    <ProgrammeOverline details={joinDetails(channel?.name, times)}>
       <RecordingBadge status={recordingStatus} />
       {!recordingStatus && phase === 'running' && <Badge title={t('live')} tone="live" />}
       {!recordingStatus && phase === 'ended' && <Badge title={t('events:ended')} />}
-      <AppText variant="overline" color="textMuted" isTabular style={styles.details}>
-        {joinDetails(channel?.name, times)}
-      </AppText>
-    </View>
+    </ProgrammeOverline>
   );
 }
-
-const styles = StyleSheet.create({
-  overline: { minHeight: 18, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  details: { flex: 1 },
-});

@@ -1,77 +1,19 @@
-import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/AppText';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { EventDetails } from '@/components/event/EventDetails';
-import { IconButton } from '@/components/IconButton';
-import { Screen, useListPadding } from '@/layouts/Screen';
+import { ProgrammeScreen } from '@/layouts/ProgrammeScreen';
 import type { ScreenProps } from '@/navigation/routes';
-import { colors, sizes, spacing } from '@/themes';
 import { formatTitle } from '@/utils/formatters';
 
-const TITLE_BAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
-
-/** The scroll offsets between which the title bar fades in: before text reaches the back button. */
-const TITLE_BAR_OFFSETS = { stack: [100, 150], columns: [8, 32] };
-
-export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetail'>): ReactNode {
-  const { t } = useTranslation();
+export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactNode {
   const { event } = route.params;
-  const { width, height } = useWindowDimensions();
-  const listPadding = useListPadding();
-  const [scrollOffset] = useState(() => new Animated.Value(0));
-  const layout = width > height ? 'columns' : 'stack';
-  const titleBarOpacity = scrollOffset.interpolate({
-    inputRange: TITLE_BAR_OFFSETS[layout],
-    outputRange: [0, 1],
-    extrapolate: 'clamp',
-  });
   return (
-    <Screen>
-      <View style={styles.filling}>
-        <IconButton
-          icon="arrow-left"
-          label={t('back')}
-          variant="overlay"
-          onPress={() => navigation.goBack()}
-          style={styles.backButton}
-        />
-        <Animated.ScrollView
-          onScroll={Animated.event([{ nativeEvent: { contentOffset: { y: scrollOffset } } }], {
-            useNativeDriver: true,
-          })}
-          scrollEventThrottle={16}
-          contentContainerStyle={listPadding}
-        >
-          <EventDetails event={event} layout={layout} notice={<ConnectionBanner />} />
-        </Animated.ScrollView>
-        <Animated.View aria-hidden style={[styles.titleBar, { opacity: titleBarOpacity }]}>
-          <AppText variant="heading" numberOfLines={1}>
-            {formatTitle(event)}
-          </AppText>
-        </Animated.View>
-      </View>
-    </Screen>
+    <ProgrammeScreen
+      title={formatTitle(event)}
+      renderContent={layout => (
+        <EventDetails event={event} layout={layout} notice={<ConnectionBanner />} />
+      )}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  filling: { flex: 1 },
-  backButton: { position: 'absolute', top: spacing.sm, left: spacing.sm, zIndex: 1 },
-  titleBar: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    height: TITLE_BAR_HEIGHT,
-    justifyContent: 'center',
-    paddingLeft: TITLE_BAR_HEIGHT,
-    paddingRight: sizes.gutter,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-    backgroundColor: colors.background,
-    pointerEvents: 'none',
-  },
-});

@@ -10,10 +10,10 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { getRecordedSeconds } from '@/models/recording';
 import type { StreamTarget } from '@/models/stream';
 import { colors, spacing } from '@/themes';
+import { formatPosition } from '@/utils/formatPosition';
 import { joinDetails } from '@/utils/text';
 
 import { Backdrop } from './Backdrop';
-import { formatPosition } from './formatPosition';
 import { usePlayerLayout } from './usePlayerLayout';
 import { usePlayerSubject } from './usePlayerSubject';
 

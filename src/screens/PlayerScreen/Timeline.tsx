@@ -11,8 +11,8 @@ import { useAppSelector } from '@/hooks/useStore';
 import { isLiveTarget } from '@/store/playback/playbackState';
 import { selectDurationSeconds } from '@/store/playback/selectors';
 import { colors, sizes, spacing } from '@/themes';
+import { formatPosition } from '@/utils/formatPosition';
 
-import { formatPosition } from './formatPosition';
 import { usePlayer } from './PlayerContext';
 
 export function Timeline(): ReactNode {

@@ -1,47 +1,50 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBreakpoint } from '@/hooks/useBreakpoint';
-import type { Channel } from '@/models/channel';
 import type { EpgEvent } from '@/models/epgEvent';
 import { sizes, spacing, type TextVariant } from '@/themes';
 import { formatTitle } from '@/utils/formatters';
 import { joinDetails } from '@/utils/text';
 
 import { AppText } from '../AppText';
-import { EventActions } from './EventActions';
-import { EventOverline } from './EventOverline';
-import { EventTags } from './EventTags';
 
 /** A longer title gets the next smaller text style, so that the actions stay near the top. */
 const MAX_LARGE_TITLE_LENGTH = 60;
 
-interface EventSummaryProps {
-  event: EpgEvent;
-  channel: Channel | undefined;
+interface ProgrammeSummaryProps {
+  /** An event or a recording. */
+  programme: Pick<EpgEvent, 'title' | 'episode' | 'subtitle' | 'description'>;
+  overline: ReactNode;
+  actions: ReactNode;
 }
 
-/** The text and the actions of Event detail, with the screen gutter. */
-export function EventSummary({ event, channel }: EventSummaryProps): ReactNode {
+/** The text and the actions of a programme, with the screen gutter. `children` follow the text. */
+export function ProgrammeSummary({
+  programme,
+  overline,
+  actions,
+  children,
+}: PropsWithChildren<ProgrammeSummaryProps>): ReactNode {
   const { isCompact, isShort } = useBreakpoint();
-  const title = formatTitle(event);
-  const episode = joinDetails(event.episode, event.subtitle);
+  const title = formatTitle(programme);
+  const episode = joinDetails(programme.episode, programme.subtitle);
   return (
     <View style={styles.summary}>
       <View style={styles.titles}>
-        <EventOverline event={event} channel={channel} />
+        {overline}
         <AppText role="heading" variant={getTitleVariant(title, isCompact || isShort)} selectable>
           {title}
         </AppText>
         {episode !== '' && <AppText color="textMuted">{episode}</AppText>}
       </View>
-      <EventActions event={event} />
-      {event.description ? (
+      {actions}
+      {programme.description ? (
         <AppText color="textBody" selectable>
-          {event.description}
+          {programme.description}
         </AppText>
       ) : null}
-      <EventTags event={event} />
+      {children}
     </View>
   );
 }
