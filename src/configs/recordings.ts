@@ -5,7 +5,10 @@ export const TRANSITION_CHECK_SECONDS = 600;
 
 export const MANUAL_DURATIONS_MINUTES = [30, 60, 120, 180, 240];
 
-export const START_EARLY_MINUTES = [1, 2, 5, 10, 15, 30];
-export const END_LATE_MINUTES = [2, 5, 10, 15, 30, 60];
+/** The server reads 0 as its default padding. */
+export const PADDING_CHOICES_MINUTES = {
+  startEarlyMinutes: [0, 1, 2, 5, 10, 15, 30],
+  endLateMinutes: [0, 2, 5, 10, 15, 30, 60],
+};
 
 export const MAX_CONTINUE_WATCHING_COUNT = 20;

@@ -9,7 +9,7 @@ import { formatTitle } from '@/utils/formatters';
 import { useFormatters } from './useFormatters';
 import { useSagaCommand } from './useSagaCommand';
 
-export type RemovalKind = 'cancel' | 'stop' | 'delete';
+type RemovalKind = 'cancel' | 'stop' | 'delete';
 
 interface RecordingRemoval {
   /** Asks for confirmation, then cancels, stops or deletes `recording`, as its status requires. */
@@ -24,7 +24,8 @@ export function getRemovalKind({ status }: Recording): RemovalKind {
   return status === 'recording' ? 'stop' : 'delete';
 }
 
-export function useRecordingRemoval(): RecordingRemoval {
+/** `onRemoved` follows a cancellation or a deletion, but not a stop, which keeps the entry. */
+export function useRecordingRemoval(onRemoved?: () => void): RecordingRemoval {
   const { t } = useTranslation('recordings');
   const dialogs = useDialogs();
   const { formatDayAndTime } = useFormatters();
@@ -46,6 +47,9 @@ export function useRecordingRemoval(): RecordingRemoval {
     });
     if (isConfirmed && (await commands[kind].run(recording.uuid)).status === 'succeeded') {
       showToast({ tone: 'success', title: t(`${kind}.done`), message: title });
+      if (kind !== 'stop') {
+        onRemoved?.();
+      }
     }
   }
 

@@ -60,6 +60,16 @@ export function isUpcoming({ status }: Recording): boolean {
 
 export const UNWATCHED: WatchState = { positionSeconds: 0, isWatched: false };
 
+export type WatchStatus = 'new' | 'started' | 'watched';
+
+/** The position decides first, because the server counts a play as soon as the file is opened. */
+export function getWatchStatus({ positionSeconds, isWatched }: WatchState): WatchStatus {
+  if (positionSeconds > 0) {
+    return 'started';
+  }
+  return isWatched ? 'watched' : 'new';
+}
+
 /** A running recording, and a failed one that has a file, can be played too. */
 export function isPlayable({ status, filesize }: Recording): boolean {
   return status === 'recording' || (status !== 'scheduled' && filesize !== undefined);
@@ -90,4 +100,10 @@ export function isRuleOfEvent(rule: SeriesRule, event: EpgEvent): boolean {
 /** The time at which the server is due to start or to finish an upcoming recording. */
 export function getNextTransitionTime({ status, paddedRange }: Recording): number {
   return status === 'scheduled' ? paddedRange.start : paddedRange.stop;
+}
+
+export function countScheduledByRule(recordings: Recording[], ruleUuid: string): number {
+  return recordings.filter(
+    ({ status, seriesRuleUuid }) => status === 'scheduled' && seriesRuleUuid === ruleUuid,
+  ).length;
 }

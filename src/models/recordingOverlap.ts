@@ -45,7 +45,7 @@ export function isDifferentEpisode(first: Episode, second: Episode): boolean {
   return Boolean(first.subtitle && second.subtitle) && first.subtitle !== second.subtitle;
 }
 
-function applyPadding({ start, stop }: TimeRange, padding: RecordingPadding): TimeRange {
+export function applyPadding({ start, stop }: TimeRange, padding: RecordingPadding): TimeRange {
   return {
     start: start - padding.startEarlyMinutes * SECONDS_PER_MINUTE,
     stop: stop + padding.endLateMinutes * SECONDS_PER_MINUTE,

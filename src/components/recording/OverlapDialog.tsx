@@ -9,6 +9,7 @@ import type { Recording } from '@/models/recording';
 import { selectChannel } from '@/store/channels/selectors';
 import type { OverlapCheck } from '@/store/recordings/checkOverlaps';
 import { colors, sizes, spacing } from '@/themes';
+import { describePadding } from '@/utils/describeRecording';
 import { formatTitle } from '@/utils/formatters';
 import { joinDetails } from '@/utils/text';
 
@@ -59,9 +60,7 @@ export function OverlapDialog({
 }
 
 function OverlapRow({ recording }: { recording: Recording }): ReactNode {
-  const { t } = useTranslation('recordings');
   const { formatTimeRange } = useFormatters();
-  const { startEarlyMinutes, endLateMinutes } = recording.padding;
   return (
     <View accessible style={styles.row}>
       <View style={styles.indicator}>
@@ -73,8 +72,7 @@ function OverlapRow({ recording }: { recording: Recording }): ReactNode {
           {joinDetails(
             recording.channelName,
             formatTimeRange(recording),
-            startEarlyMinutes > 0 && t('padding.early', { minutes: startEarlyMinutes }),
-            endLateMinutes > 0 && t('padding.late', { minutes: endLateMinutes }),
+            describePadding(recording.padding),
           )}
         </AppText>
       </View>

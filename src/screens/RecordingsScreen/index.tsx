@@ -1,7 +1,135 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
-import { Screen } from '@/layouts/Screen';
+import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { EmptyState, FailureState } from '@/components/EmptyState';
+import { RecordingDetails } from '@/components/recording/RecordingDetails';
+import { SkeletonRows } from '@/components/SkeletonRows';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { Screen, useListPadding } from '@/layouts/Screen';
+import { SplitView } from '@/layouts/SplitView';
+import { TabHeader } from '@/layouts/TabHeader';
+import type { RecordingSegment } from '@/models/recordingSections';
+import { selectRecordingList, selectRecordingSegments } from '@/store/recordings/selectors';
+import {
+  recordingsRefreshRequested,
+  recordingsScreenBlurred,
+  recordingsScreenFocused,
+} from '@/store/recordings/slice';
+import type { RootState } from '@/store/rootReducer';
+import { selectActiveServer } from '@/store/servers/selectors';
+
+import { type Grouping, RecordingList } from './RecordingList';
+import { RecordingsHeader } from './RecordingsHeader';
+import { ROW_HEIGHT, THUMBNAIL_SIZE } from './RowFrame';
+import { SegmentTabs } from './SegmentTabs';
+import { useFilteredSegments } from './useFilteredSegments';
 
 export function RecordingsScreen(): ReactNode {
-  return <Screen />;
+  const { t } = useTranslation(['recordings', 'navigation']);
+  const dispatch = useAppDispatch();
+  // The rights are unknown until the first connection.
+  const isForbidden = useAppSelector(
+    state => selectActiveServer(state)?.info?.rights.canRecord === false,
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(recordingsScreenFocused());
+      return () => dispatch(recordingsScreenBlurred());
+    }, [dispatch]),
+  );
+
+  if (!isForbidden) {
+    return <RecordingBrowser />;
+  }
+  return (
+    <Screen>
+      <TabHeader title={t('navigation:Recordings')} />
+      <ConnectionBanner />
+      <EmptyState
+        icon="lock"
+        title={t('empty.noPermission.title')}
+        message={t('empty.noPermission.message')}
+      />
+    </Screen>
+  );
+}
+
+function RecordingBrowser(): ReactNode {
+  const { isWide } = useBreakpoint();
+  const listPadding = useListPadding();
+  const { fetchTime, failure, isRefreshing } = useAppSelector(selectRecordingList);
+  const { refresh, refreshControl } = useRefreshControl(isRefreshing, [recordingsRefreshRequested]);
+  const isLoaded = fetchTime !== undefined;
+
+  const defaultSegment = useAppSelector(selectDefaultSegment);
+  const [segment, setSegment] = useState<RecordingSegment>();
+  if (isLoaded && segment === undefined) {
+    setSegment(defaultSegment);
+  }
+  const activeSegment = segment ?? defaultSegment;
+  const [grouping, setGrouping] = useState<Grouping>('date');
+  const [filterText, setFilterText] = useState('');
+  const segments = useFilteredSegments(filterText);
+  const recordings = segments[activeSegment];
+
+  const [selectedUuid, setSelectedUuid] = useState<string>();
+  const selected = recordings.find(({ uuid }) => uuid === selectedUuid) ?? recordings[0];
+
+  return (
+    <SplitView
+      detail={
+        selected && (
+          <ScrollView key={selected.uuid} contentContainerStyle={listPadding}>
+            <RecordingDetails recording={selected} layout="stack" onMoved={setSelectedUuid} />
+          </ScrollView>
+        )
+      }
+    >
+      <RecordingsHeader
+        isRefreshing={isRefreshing && isLoaded}
+        filterText={filterText}
+        onFilterChange={setFilterText}
+        grouping={isLoaded && activeSegment === 'finished' ? grouping : undefined}
+        onGroupingChange={setGrouping}
+      />
+      {isLoaded && (
+        <ConnectionBanner fetchTime={fetchTime} refreshFailure={failure} onRetry={refresh} />
+      )}
+      <SegmentTabs
+        activeSegment={activeSegment}
+        segments={isLoaded ? segments : undefined}
+        onSelect={setSegment}
+      />
+      {isLoaded && (
+        <RecordingList
+          key={activeSegment}
+          segment={activeSegment}
+          recordings={recordings}
+          grouping={activeSegment === 'finished' ? grouping : 'date'}
+          filterText={filterText.trim()}
+          onClearFilter={() => setFilterText('')}
+          selectedUuid={isWide ? selected?.uuid : undefined}
+          onSelect={isWide ? setSelectedUuid : undefined}
+          refreshControl={refreshControl}
+        />
+      )}
+      {!isLoaded && failure && !isRefreshing && (
+        <FailureState failure={failure} onRetry={refresh} />
+      )}
+      {!isLoaded && (!failure || isRefreshing) && (
+        <SkeletonRows rowHeight={ROW_HEIGHT} leadingSize={THUMBNAIL_SIZE} />
+      )}
+    </SplitView>
+  );
+}
+
+function selectDefaultSegment(state: RootState): RecordingSegment {
+  const { finished, upcoming } = selectRecordingSegments(state);
+  return finished.length === 0 && upcoming.length > 0 ? 'upcoming' : 'finished';
 }

@@ -4,7 +4,7 @@ import { put, type SagaGenerator, select } from 'typed-redux-saga';
 import type { Channel } from '@/models/channel';
 import type { EpgEvent } from '@/models/epgEvent';
 import type { Failure } from '@/models/failure';
-import type { Recording, RecordingPadding } from '@/models/recording';
+import { countScheduledByRule, type Recording, type RecordingPadding } from '@/models/recording';
 import { isServerError } from '@/services/tvheadend/ServerError';
 import type { RecordingClient } from '@/services/tvheadend/TvServerClient';
 import { getNowSeconds } from '@/utils/time';
@@ -46,8 +46,8 @@ export function* cancelRecording(uuid: string): SagaGenerator<void> {
 
 export function* deleteRecording(uuid: string): SagaGenerator<void> {
   yield* sendChange((client, signal) => client.deleteRecording(uuid, signal));
-  yield* storeRecording(uuid, undefined);
   yield* discardDeviceWatchState(uuid);
+  yield* storeRecording(uuid, undefined);
 }
 
 export interface MoveResult {
@@ -91,9 +91,7 @@ export function* countScheduledRecordings(ruleUuid: string): SagaGenerator<numbe
   const recordings = yield* callServer((client, signal) =>
     client.recordings.getUpcomingRecordings(signal),
   );
-  return recordings.filter(
-    ({ status, seriesRuleUuid }) => status === 'scheduled' && seriesRuleUuid === ruleUuid,
-  ).length;
+  return countScheduledByRule(recordings, ruleUuid);
 }
 
 type Change<Result> = (client: RecordingClient, signal: AbortSignal) => Promise<Result>;

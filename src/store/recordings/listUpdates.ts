@@ -1,4 +1,4 @@
-import { all, call, put, type SagaGenerator, select } from 'typed-redux-saga';
+import { put, type SagaGenerator, select, spawn } from 'typed-redux-saga';
 
 import type { Recording, SeriesRule } from '@/models/recording';
 
@@ -29,7 +29,10 @@ function* storeItem<Item extends { uuid: string }>(
     return;
   }
   const otherItems = items.filter(other => other.uuid !== uuid);
-  const save = call(list.save, { items: item ? [...otherItems, item] : otherItems, fetchTime });
+  // The caller does not wait for the cache, so its feedback appears together with the change.
+  yield* spawn(list.save, { items: item ? [...otherItems, item] : otherItems, fetchTime });
   // The response of a refresh in progress can predate the change, so that refresh is restarted.
-  yield* all(isRefreshing || failure ? [save, put(recordingsRefreshRequested())] : [save]);
+  if (isRefreshing || failure) {
+    yield* put(recordingsRefreshRequested());
+  }
 }

@@ -1,7 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { MAX_CONTINUE_WATCHING_COUNT } from '@/configs/recordings';
 import { type EpgEvent, hasEnded, isRunning } from '@/models/epgEvent';
 import {
+  getWatchStatus,
+  isPlayable,
   isRecordingOfEvent,
   isRuleOfEvent,
   isUpcoming,
@@ -10,6 +13,7 @@ import {
   UNWATCHED,
   type WatchState,
 } from '@/models/recording';
+import { splitIntoSegments } from '@/models/recordingSections';
 
 import type { CachedListState } from '../cachedList';
 import { selectNowSeconds } from '../lifecycle/selectors';
@@ -85,9 +89,26 @@ export function selectDeviceWatchStates(state: RootState): DeviceWatchStates {
 }
 
 export function selectWatchState(state: RootState, recordingUuid: string): WatchState {
-  return (
-    selectDeviceWatchStates(state)[recordingUuid] ??
-    selectRecording(state, recordingUuid)?.watchState ??
-    UNWATCHED
-  );
+  const recording = selectRecording(state, recordingUuid) ?? { uuid: recordingUuid };
+  return resolveWatchState(recording, selectDeviceWatchStates(state));
+}
+
+export const selectRecordingSegments = createSelector([selectRecordings], splitIntoSegments);
+
+/** The newest recordings that have a resume position. */
+export const selectStartedRecordings = createSelector(
+  [selectRecordings, selectDeviceWatchStates],
+  (recordings, deviceStates) =>
+    recordings
+      .filter(isPlayable)
+      .filter(recording => getWatchStatus(resolveWatchState(recording, deviceStates)) === 'started')
+      .sort((first, second) => second.start - first.start)
+      .slice(0, MAX_CONTINUE_WATCHING_COUNT),
+);
+
+function resolveWatchState(
+  { uuid, watchState }: Pick<Recording, 'uuid' | 'watchState'>,
+  deviceStates: DeviceWatchStates,
+): WatchState {
+  return deviceStates[uuid] ?? watchState ?? UNWATCHED;
 }

@@ -1,0 +1,155 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RefreshControlProps } from 'react-native';
+
+import { SectionLabel } from '@/components/SectionLabel';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useListPadding } from '@/layouts/Screen';
+import type { Recording } from '@/models/recording';
+import {
+  groupByDay,
+  groupBySeries,
+  type RecordingListItem,
+  type RecordingSegment,
+} from '@/models/recordingSections';
+
+import { ContinueWatchingRail } from './ContinueWatchingRail';
+import { EmptySegment } from './EmptySegment';
+import { RecordingRow } from './RecordingRow';
+import { SeriesRow } from './SeriesRow';
+import { SeriesRules } from './SeriesRules';
+
+export type Grouping = 'date' | 'series';
+
+/** By default the list scrolls to follow its first visible row when a filter changes the rows. */
+const FIXED_SCROLL_POSITION = { disabled: true };
+
+interface RecordingListProps {
+  segment: RecordingSegment;
+  recordings: Recording[];
+  grouping: Grouping;
+  filterText: string;
+  onClearFilter: () => void;
+  selectedUuid: string | undefined;
+  /** Present beside a detail pane. */
+  onSelect: ((uuid: string) => void) | undefined;
+  refreshControl: ReactElement<RefreshControlProps>;
+}
+
+export function RecordingList({
+  segment,
+  recordings,
+  grouping,
+  filterText,
+  onClearFilter,
+  selectedUuid,
+  onSelect,
+  refreshControl,
+}: RecordingListProps): ReactNode {
+  const { t } = useTranslation('recordings');
+  const { formatDay } = useFormatters();
+  const { isCompact, isWide } = useBreakpoint();
+  const listPadding = useListPadding();
+  const listRef = useRef<FlashListRef<RecordingListItem>>(null);
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filterText, grouping]);
+
+  const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
+  const items = useMemo(
+    () =>
+      grouping === 'series' ? groupBySeries(recordings, expandedKeys) : groupByDay(recordings),
+    [grouping, recordings, expandedKeys],
+  );
+  const toggleSeries = useCallback((key: string) => {
+    setExpandedKeys(keys =>
+      keys.includes(key) ? keys.filter(other => other !== key) : [...keys, key],
+    );
+  }, []);
+
+  const renderItem = useCallback<ListRenderItem<RecordingListItem>>(
+    ({ item }) => {
+      switch (item.kind) {
+        case 'runningHeading':
+          return <SectionLabel title={t('recordingNow')} />;
+        case 'dayHeading':
+          return <SectionLabel title={formatDay(item.dayStart)} />;
+        case 'series':
+          return (
+            <SeriesRow
+              recordings={item.recordings}
+              isExpanded={item.isExpanded}
+              onPress={() => toggleSeries(item.key)}
+            />
+          );
+        case 'recording':
+          return (
+            <RecordingRow
+              recording={item.recording}
+              context={item.context}
+              isSelected={item.key === selectedUuid}
+              onSelect={onSelect}
+            />
+          );
+      }
+    },
+    [t, formatDay, toggleSeries, selectedUuid, onSelect],
+  );
+
+  const columnCount = isCompact || isWide || grouping === 'series' ? 1 : 2;
+  return (
+    <FlashList
+      key={columnCount}
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      numColumns={columnCount}
+      overrideItemLayout={setItemSpan}
+      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+      ListHeaderComponent={
+        <>
+          {segment === 'upcoming' && <SeriesRules filterText={filterText} />}
+          {segment === 'finished' && filterText === '' && <ContinueWatchingRail />}
+        </>
+      }
+      ListEmptyComponent={
+        <EmptySegment segment={segment} filterText={filterText} onClearFilter={onClearFilter} />
+      }
+      refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={listPadding}
+    />
+  );
+}
+
+function getItemKey(item: RecordingListItem): string {
+  return item.key;
+}
+
+function getItemType(item: RecordingListItem): string {
+  return item.kind;
+}
+
+function setItemSpan(
+  layout: { span?: number },
+  item: RecordingListItem,
+  _index: number,
+  columnCount: number,
+): void {
+  layout.span = item.kind === 'recording' ? 1 : columnCount;
+}
