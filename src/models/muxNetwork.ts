@@ -17,9 +17,6 @@ const MAX_EXPANDED_MUX_COUNT = 40;
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true });
 
-/** Normalizing 3,000 texts on every keystroke would delay typing. */
-const searchTexts = new WeakMap<Mux, string>();
-
 export function groupMuxesByNetwork(muxes: Mux[]): MuxNetwork[] {
   const networks = new Map<string, MuxNetwork>();
   for (const mux of [...muxes].sort(compareMuxes)) {
@@ -36,24 +33,23 @@ function compareMuxes(left: Mux, right: Mux): number {
   return frequencyOrder || nameCollator.compare(left.name, right.name);
 }
 
-/** Matches the name, network, delivery system and frequency. Omits networks without a match. */
-export function searchNetworks(networks: MuxNetwork[], text: string): MuxNetwork[] {
-  if (text.trim() === '') {
-    return networks;
-  }
-  const matchesText = createWordMatcher(unifyDecimalSeparators(text));
-  return networks
-    .map(network => ({
-      ...network,
-      muxes: network.muxes.filter(mux => matchesText(getSearchText(mux))),
-    }))
-    .filter(network => network.muxes.length > 0);
-}
-
-function getSearchText(mux: Mux): string {
-  const searchText = searchTexts.get(mux) ?? buildSearchText(mux);
-  searchTexts.set(mux, searchText);
-  return searchText;
+/**
+ * The search matches the name, network, delivery system and frequency, and omits networks without
+ * a match. Each mux is normalized once, not on every keystroke.
+ */
+export function createMuxSearch(networks: MuxNetwork[]): (query: string) => MuxNetwork[] {
+  const searchTexts = new Map(
+    networks.flatMap(({ muxes }) => muxes.map(mux => [mux, buildSearchText(mux)] as const)),
+  );
+  return query => {
+    const matchesQuery = createWordMatcher(unifyDecimalSeparators(query));
+    return networks
+      .map(network => ({
+        ...network,
+        muxes: network.muxes.filter(mux => matchesQuery(searchTexts.get(mux) ?? '')),
+      }))
+      .filter(network => network.muxes.length > 0);
+  };
 }
 
 function buildSearchText({ name, networkName, deliverySystem, frequencyHz }: Mux): string {
@@ -69,7 +65,7 @@ function unifyDecimalSeparators(text: string): string {
   return text.replace(/,/g, '.');
 }
 
-export function countMuxes(networks: MuxNetwork[]): number {
+function countMuxes(networks: MuxNetwork[]): number {
   return networks.reduce((count, network) => count + network.muxes.length, 0);
 }
 

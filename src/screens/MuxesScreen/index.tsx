@@ -1,7 +1,104 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useCallback, useDeferredValue, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { EmptyState } from '@/components/EmptyState';
+import { SearchField } from '@/components/SearchField';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { DetailHeader } from '@/layouts/DetailHeader';
 import { Screen } from '@/layouts/Screen';
+import { SplitView } from '@/layouts/SplitView';
+import { selectCanBrowseMuxes, selectMux, selectMuxList } from '@/store/muxes/selectors';
+import { muxesClosed, muxesOpened, muxesRefreshRequested } from '@/store/muxes/slice';
+import { colors, spacing } from '@/themes';
+
+import { EmptyMuxList } from './EmptyMuxList';
+import { MuxDetail } from './MuxDetail';
+import { MuxList } from './MuxList';
+import { useMuxItems } from './useMuxItems';
+
+const REFRESH_ACTIONS = [muxesRefreshRequested];
 
 export function MuxesScreen(): ReactNode {
-  return <Screen />;
+  const { t } = useTranslation('muxes');
+  const dispatch = useAppDispatch();
+  const canBrowseMuxes = useAppSelector(selectCanBrowseMuxes);
+
+  useEffect(() => {
+    dispatch(muxesOpened());
+    return () => {
+      dispatch(muxesClosed());
+    };
+  }, [dispatch]);
+
+  if (canBrowseMuxes) {
+    return <MuxBrowser />;
+  }
+  return (
+    <Screen>
+      <DetailHeader title={t('title')} />
+      <EmptyState icon="lock" title={t('noPermission.title')} message={t('noPermission.message')} />
+    </Screen>
+  );
 }
+
+function MuxBrowser(): ReactNode {
+  const { t } = useTranslation(['muxes', 'common']);
+  const navigation = useNavigation();
+  const { isWide } = useBreakpoint();
+  const { items: allMuxes, fetchTime, isRefreshing, failure } = useAppSelector(selectMuxList);
+  const { refresh, refreshControl } = useRefreshControl(isRefreshing, REFRESH_ACTIONS);
+  const [searchText, setSearchText] = useState('');
+  const query = useDeferredValue(searchText).trim();
+  const { items, firstMux, setNetworkExpanded } = useMuxItems(query);
+  const [selectedUuid, setSelectedUuid] = useState('');
+  const selectedMux = useAppSelector(state => selectMux(state, selectedUuid)) ?? firstMux;
+
+  const playMux = useCallback(
+    (uuid: string) => {
+      setSelectedUuid(uuid);
+      navigation.navigate('PlaySheet', { target: { kind: 'mux', uuid } });
+    },
+    [navigation],
+  );
+
+  const hasData = fetchTime !== undefined;
+  return (
+    <SplitView detail={selectedMux && <MuxDetail mux={selectedMux} onPlay={playMux} />}>
+      <DetailHeader title={t('title')}>
+        {isRefreshing && hasData && (
+          <ActivityIndicator
+            color={colors.textMuted}
+            aria-label={t('common:refreshing')}
+            style={styles.spinner}
+          />
+        )}
+      </DetailHeader>
+      {hasData && (
+        <ConnectionBanner fetchTime={fetchTime} refreshFailure={failure} onRetry={refresh} />
+      )}
+      {allMuxes.length > 0 && (
+        <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
+      )}
+      {/* The key starts the results of each search at the top. */}
+      <MuxList
+        key={query}
+        items={items}
+        selectedUuid={isWide ? selectedMux?.uuid : undefined}
+        emptyState={<EmptyMuxList onClearSearch={() => setSearchText('')} onRefresh={refresh} />}
+        refreshControl={refreshControl}
+        onSetExpanded={setNetworkExpanded}
+        onSelectMux={isWide ? setSelectedUuid : undefined}
+        onPlayMux={playMux}
+      />
+    </SplitView>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { marginRight: spacing.md },
+});

@@ -1,5 +1,5 @@
 import type { Failure } from '@/models/failure';
-import type { LogLine } from '@/models/logLine';
+import { countNewerLines, type LogLine } from '@/models/logLine';
 
 import type { RootState } from '../rootReducer';
 import { selectHasCapability } from '../servers/selectors';
@@ -17,6 +17,11 @@ export function selectShownLogLines(state: RootState): LogLine[] {
 
 export function selectIsLogPaused(state: RootState): boolean {
   return state.log.pausedLines !== undefined;
+}
+
+/** Undefined unless the log is paused. */
+export function selectWithheldLineCount({ log }: RootState): number | undefined {
+  return log.pausedLines && countNewerLines(log.lines, log.pausedLines);
 }
 
 export function selectLogMailboxId(state: RootState): string | undefined {

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { FailureState } from '@/components/EmptyState';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsOffline } from '@/store/connection/selectors';
+import { selectCanBrowseMuxes } from '@/store/muxes/selectors';
+import { selectActiveServer, selectHasCapability } from '@/store/servers/selectors';
+import {
+  selectActivity,
+  selectActivityFailure,
+  selectHasAdminAccess,
+} from '@/store/status/selectors';
+
+import { MissingAdminRight } from './MissingAdminRight';
+import { SectionHeader } from './SectionHeader';
+import { SectionMessage } from './SectionMessage';
+import { SubscriptionList } from './SubscriptionList';
+import { TunerList } from './TunerList';
+
+/** The tuners and the subscriptions, or the reason why they are absent. */
+export function ActivitySections({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { t } = useTranslation('status');
+  const navigation = useNavigation();
+  const areRightsKnown = useAppSelector(state => selectActiveServer(state)?.info !== undefined);
+  const hasAdminAccess = useAppSelector(selectHasAdminAccess);
+  const canBrowseMuxes = useAppSelector(selectCanBrowseMuxes);
+  const hasSubscriptions = useAppSelector(state => selectHasCapability(state, 'subscriptions'));
+  const isOffline = useAppSelector(selectIsOffline);
+  const activity = useAppSelector(selectActivity);
+  const failure = useAppSelector(selectActivityFailure);
+  if (areRightsKnown && !hasAdminAccess) {
+    return <MissingAdminRight />;
+  }
+
+  function renderContent(): ReactNode {
+    if (!activity && isOffline) {
+      return (
+        <SectionMessage icon="wifi-off" title={t('offline.title')} message={t('offline.message')} />
+      );
+    }
+    if (!activity && failure) {
+      return <FailureState failure={failure} onRetry={onRetry} />;
+    }
+    return (
+      <>
+        <TunerList inputs={activity?.inputs} />
+        {hasSubscriptions && (
+          <>
+            <SectionHeader title={t('streams.title')} />
+            <SubscriptionList subscriptions={activity?.subscriptions} />
+          </>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('tuners.title')}>
+        {canBrowseMuxes && (
+          <Button
+            isSmall
+            icon="radio-tower"
+            title={t('tuners.muxes')}
+            onPress={() => navigation.navigate('Muxes')}
+          />
+        )}
+      </SectionHeader>
+      {renderContent()}
+    </>
+  );
+}
