@@ -68,6 +68,8 @@ describe.each(SUPPORTED_VERSIONS)('guide on %s', version => {
     ['News (HD) +1', 'News (HD) +1'],
     ['?!', 'What?!'],
     ['über', 'Über uns'],
+    ['новости культуры', 'Новости культуры'],
+    ['a b c d e f g h i j k', 'A B C D E F G H I J K'],
     ['spin-off', 'The Spin-off'],
     ['<b>x</b> %s {{count}}', "<b>x</b> %s {{count}} '); --"],
   ])('finds only the literal match of "%s", a week ahead', async (text, title) => {

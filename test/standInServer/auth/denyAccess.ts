@@ -3,12 +3,22 @@ import type { Socket } from 'node:net';
 import { sendErrorPage } from '../http/responses';
 import type { Call } from '../http/route';
 import { isAtLeast } from '../versions';
-import { BASIC_CHALLENGE, formatDigestChallenges, issueNonce } from './digest';
+import { BASIC_CHALLENGE, formatDigestChallenges, issueNonce, parseDigestFields } from './digest';
 import { resolveAuthMode } from './users';
 
 const lastNonceBySocket = new WeakMap<Socket, string>();
 
-/** After a stale nonce, a keep-alive connection repeats the nonce of its last challenge. */
+/** A connection also keeps the nonce of each request that it accepted. */
+export function rememberNonce({ request, access }: Call): void {
+  if (access.result === 'valid') {
+    const { nonce } = parseDigestFields(request.headers.authorization ?? '');
+    if (nonce) {
+      lastNonceBySocket.set(request.socket, nonce);
+    }
+  }
+}
+
+/** After a stale nonce, a keep-alive connection repeats the last nonce that it saw. */
 function selectNonce({ context, request, access }: Call): string {
   const repeatedNonce =
     access.result === 'staleNonce' ? lastNonceBySocket.get(request.socket) : undefined;

@@ -1,7 +1,7 @@
 import { Router, type Request, type Response } from 'express';
 
 import { authenticateRequest, type Access } from '../auth/authenticate';
-import { denyAccess } from '../auth/denyAccess';
+import { denyAccess, rememberNonce } from '../auth/denyAccess';
 import type { ServerContext } from '../context';
 import type { Right, StandInVersion } from '../types';
 import { isAtLeast } from '../versions';
@@ -79,6 +79,7 @@ function createCall(context: ServerContext, request: Request, response: Response
 
 async function runRoute(route: Route, call: Call): Promise<void> {
   const { context, response, version } = call;
+  rememberNonce(call);
   try {
     route.rights.forEach(right => requireRight(call, right));
     const body = await route.handle(call);

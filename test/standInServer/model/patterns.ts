@@ -4,6 +4,9 @@ import { isAtLeast } from '../versions';
 /** PCRE2, which 4.3 uses, cannot compile a longer pattern. */
 const MAX_PCRE_PATTERN_LENGTH = 32_000;
 
+/** With PCRE2 the server treats a match in which a later group takes part as no match. */
+const MAX_PCRE_GROUP_COUNT = 9;
+
 /** POSIX patterns have no `\x` and `\d` escapes, and read `\<` and `\>` as word boundaries. */
 function translatePosixEscapes(pattern: string): string {
   return pattern.replace(/\\(.)/g, (escape, character: string) => {
@@ -30,7 +33,11 @@ export function compilePattern(
   const source = isAtLeast(version, '4.3') ? pattern : translatePosixEscapes(pattern);
   try {
     const expression = new RegExp(removeStackedQuantifiers(source), 'i');
-    return text => text !== undefined && expression.test(text);
+    const maxGroupCount = isAtLeast(version, '4.3') ? MAX_PCRE_GROUP_COUNT : Infinity;
+    return text => {
+      const match = text === undefined ? null : expression.exec(text);
+      return match !== null && match.slice(maxGroupCount + 1).every(group => group === undefined);
+    };
   } catch {
     return () => false;
   }
