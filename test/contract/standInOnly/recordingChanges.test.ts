@@ -2,6 +2,7 @@ import {
   createChannel,
   createEvent,
   createRecording,
+  createRecordingOfEvent,
   getNowSeconds,
   type RecordedRequest,
   type StandInRecording,
@@ -188,6 +189,14 @@ describe.each(['4.2', '4.3'] as const)('entries on %s', version => {
 
     await expect(cancellation).rejects.toMatchObject({ kind: 'stateChanged' });
     expect(server.state.recordings).toMatchObject([{ state: 'completed' }]);
+  });
+
+  it('enables the disabled entry of an event instead of creating another', async () => {
+    const { server, recordings, event } = await connectWithEvent(version);
+    const disabledEntry = createRecordingOfEvent(server.state.events[0]!, { isDisabled: true });
+    server.state.recordings.push(disabledEntry);
+
+    expect(await recordings.recordEvent(event)).toMatchObject({ uuid: disabledEntry.uuid });
   });
 
   it('reads the position that another client saved', async () => {

@@ -8,6 +8,7 @@ import { requestRowsOfChannel } from './eventQueries';
 import { convertEventRow } from './eventRows';
 import {
   ENTRY_FIELD_LIST,
+  findDisabledEntryUuid,
   parseDefaultPadding,
   parseLoadedRecording,
   parseRecordings,
@@ -99,6 +100,15 @@ export function createDvrGateway(session: HttpSession, apiLevel: number): DvrGat
 
   return {
     ...gateway,
+
+    // The server refuses a second entry for an event, even when the first one is disabled.
+    async createEventEntry(event, signal) {
+      const body = await readGrid('entry/grid_upcoming', signal, ENTRY_FIELD_LIST);
+      const uuid = findDisabledEntryUuid(body, event.eventId);
+      return uuid
+        ? post('idnode/save', { node: { uuid, enabled: true } }, signal)
+        : gateway.createEventEntry(event, signal);
+    },
 
     stopEntry: (uuid, signal) => post('dvr/entry/stop', { uuid }, signal),
 

@@ -92,6 +92,11 @@ export function parseStoredPadding(body: string): RecordingPadding | undefined {
   return row && { startEarlyMinutes: row.start_extra ?? 0, endLateMinutes: row.stop_extra ?? 0 };
 }
 
+export function findDisabledEntryUuid(body: string, eventId: number): string | undefined {
+  return parseRows(body, entryRowSchema).find(row => isDisabled(row) && row.broadcast === eventId)
+    ?.uuid;
+}
+
 export function parseSeriesRules(body: string): LinkedSeriesRule[] {
   return parseRows(body, ruleRowSchema).map(row => ({
     uuid: row.uuid,
@@ -126,8 +131,12 @@ function flattenNode(entry: unknown): unknown {
 /** Omits deleted recordings, and disabled entries, which the server lists but never records. */
 function convertEntryRows(rows: EntryRow[], address: ServerAddress): Recording[] {
   return rows
-    .filter(row => !row.fileremoved && (row.enabled !== false || row.sched_status !== 'scheduled'))
+    .filter(row => !row.fileremoved && !isDisabled(row))
     .map(row => convertEntryRow(row, address));
+}
+
+function isDisabled(row: EntryRow): boolean {
+  return row.enabled === false && row.sched_status === 'scheduled';
 }
 
 function convertEntryRow(row: EntryRow, address: ServerAddress): Recording {
