@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
-import { Animated, StyleSheet } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 
 import type { CellFrame } from './cellFrame';
 import { useGrid } from './GridContext';
@@ -22,30 +22,32 @@ export function CellLabel({
   children,
 }: PropsWithChildren<CellLabelProps>): ReactNode {
   const { scrollX, visibleWidth } = useGrid();
-  const pinnedStyle = useMemo(() => {
-    const maxShift = width - MIN_LABEL_WIDTH;
-    if (!isPinned || maxShift <= 0) {
-      return undefined;
-    }
-    const translateX = scrollX.interpolate({
-      inputRange: [left, left + maxShift],
-      outputRange: [0, maxShift],
-      extrapolate: 'clamp',
-    });
-    return { transform: [{ translateX }] };
-  }, [scrollX, isPinned, left, width]);
+  const maxShift = width - MIN_LABEL_WIDTH;
+  const translateX = useMemo(
+    () =>
+      isPinned && maxShift > 0
+        ? scrollX.interpolate({
+            inputRange: [left, left + maxShift],
+            outputRange: [0, maxShift],
+            extrapolate: 'clamp',
+          })
+        : undefined,
+    [scrollX, isPinned, left, maxShift],
+  );
 
   if (width < MIN_LABEL_WIDTH) {
     return null;
   }
   // iOS allocates a bitmap of the size of each text view, so a label is never wider than the screen.
-  return (
-    <Animated.View style={[styles.label, { width: Math.min(width, visibleWidth) }, pinnedStyle]}>
-      {children}
-    </Animated.View>
+  const style = [styles.label, { width: Math.min(width, visibleWidth) }];
+  // A native view keeps its last transform when its animated node is removed, so it is replaced.
+  return translateX ? (
+    <Animated.View style={[style, { transform: [{ translateX }] }]}>{children}</Animated.View>
+  ) : (
+    <View style={style}>{children}</View>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { gap: 2, paddingLeft: LABEL_PADDING, paddingRight: 4, pointerEvents: 'none' },
+  label: { paddingLeft: LABEL_PADDING, paddingRight: 4, pointerEvents: 'none' },
 });

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type AccessibilityActionEvent, StyleSheet } from 'react-native';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ChannelLogo } from '@/components/ChannelLogo';
@@ -75,7 +75,9 @@ const ChannelIdentity = memo(function ChannelIdentity({
   return (
     <>
       {channel.iconUrl ? (
-        <ChannelLogo channel={channel} width={LOGO_WIDTH} hasTile={false} />
+        <View style={styles.logo}>
+          <ChannelLogo channel={channel} width={LOGO_WIDTH} hasTile={false} />
+        </View>
       ) : (
         <AppText
           variant="tabLabel"
@@ -104,6 +106,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: 2,
   },
+  // A logo has a margin of its own.
+  logo: { marginVertical: -3 },
   name: {
     maxWidth: '100%',
     marginBottom: 2,

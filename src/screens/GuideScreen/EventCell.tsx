@@ -63,6 +63,7 @@ export const EventCell = memo(function EventCell({
     recordingStatus && t(recordingStatus === 'recording' ? 'recording' : 'scheduled'),
   ];
   const titleColor = phase === 'ended' ? 'textMuted' : 'text';
+  const lineStyle = [styles.line, isRunning && !isSelected && styles.timeLineMask];
   const watch = (): void => watchChannel(event.channelUuid);
 
   return (
@@ -84,7 +85,7 @@ export const EventCell = memo(function EventCell({
       ]}
     >
       <CellLabel left={left} width={width} isPinned={isPinned}>
-        <View style={styles.titleRow}>
+        <View style={[lineStyle, styles.titleRow]}>
           <RecordingIndicator status={recordingStatus} />
           <AppText
             variant="label"
@@ -100,6 +101,7 @@ export const EventCell = memo(function EventCell({
           color={isSelected ? 'textMutedOnInverse' : 'textMuted'}
           numberOfLines={1}
           isTabular
+          style={lineStyle}
         >
           {hasRoomForRange ? timeRange : formatTime(event.start)}
         </AppText>
@@ -118,6 +120,9 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: colors.inverse },
   // A hit slop only receives touches where no later sibling is drawn.
   raised: { zIndex: 1 },
+  line: { alignSelf: 'flex-start', maxWidth: '100%', paddingVertical: 1 },
+  // The colour of a running cell, but opaque: it interrupts the time line behind the text.
+  timeLineMask: { backgroundColor: colors.surfaceActive },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
   centred: { alignItems: 'center' },

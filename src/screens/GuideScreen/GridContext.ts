@@ -7,7 +7,7 @@ import type { EpgEvent } from '@/models/epgEvent';
 import type { GuideGeometry } from './geometry';
 
 /** What every part of the grid shares. None of it changes while the user scrolls. */
-export interface Grid {
+interface Grid {
   geometry: GuideGeometry;
   /** The horizontal scroll offset, driven on the native thread. */
   scrollX: Animated.Value;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { AppText, MAX_FONT_SCALE } from '@/components/AppText';
 import { Artwork } from '@/components/Artwork';
 import { Button } from '@/components/Button';
 import { EventOverline } from '@/components/event/EventOverline';
@@ -13,6 +13,7 @@ import { useGuideWindow } from '@/hooks/useGuideWindow';
 import { useAppSelector } from '@/hooks/useStore';
 import type { Channel } from '@/models/channel';
 import { type EpgEvent, isRunning } from '@/models/epgEvent';
+import { selectIsOffline } from '@/store/connection/selectors';
 import { selectCurrentBlockStart } from '@/store/guide/selectors';
 import { selectNowSeconds } from '@/store/lifecycle/selectors';
 import { ARTWORK_ASPECT_RATIO, sizes, spacing } from '@/themes';
@@ -35,18 +36,18 @@ export function GuidePreview({ channel, event }: GuidePreviewProps): ReactNode {
   const { t } = useTranslation(['common', 'guide']);
   const window = useWindowDimensions();
   const { openEvent, watchChannel } = useGuideNavigation();
+  const isOffline = useAppSelector(selectIsOffline);
   const isLive = useAppSelector(state => !event || isRunning(event, selectNowSeconds(state)));
   // The current event of the channel stays loaded when the grid scrolls away from it.
   const start = useAppSelector(selectCurrentBlockStart);
   const { isLoading } = useGuideWindow([{ channelUuids: [channel.uuid], start, stop: start + 1 }]);
 
-  const height = Math.max(
-    window.height * HEIGHT_PER_WINDOW_HEIGHT,
-    MIN_HEIGHT * Math.sqrt(window.fontScale),
-  );
+  // Larger text takes its room from the artwork's width and from the grid's height.
+  const textScale = Math.sqrt(Math.min(window.fontScale, MAX_FONT_SCALE));
+  const height = Math.max(window.height * HEIGHT_PER_WINDOW_HEIGHT, MIN_HEIGHT * textScale);
   const width = Math.min(
     height * ARTWORK_ASPECT_RATIO,
-    window.width * MAX_ARTWORK_WIDTH_PER_WINDOW_WIDTH,
+    (window.width * MAX_ARTWORK_WIDTH_PER_WINDOW_WIDTH) / textScale,
   );
   const summary = event
     ? joinDetails(event.episode, event.subtitle, event.description)
@@ -75,6 +76,7 @@ export function GuidePreview({ channel, event }: GuidePreviewProps): ReactNode {
               title={t('watch')}
               icon="play"
               variant="primary"
+              disabled={isOffline}
               onPress={() => watchChannel(channel.uuid)}
             />
           )}

@@ -3,13 +3,13 @@ import { type EpgEvent, isOverlapping, type TimeRange } from '@/models/epgEvent'
 import { type ChannelGuide, listBlockStarts } from '@/models/guide';
 
 /** The range of a cell differs from that of its event where events overlap. */
-export interface EventSpan extends TimeRange {
+interface EventSpan extends TimeRange {
   kind: 'event';
   event: EpgEvent;
 }
 
 /** Time without an event: the guide has a `gap` there, or that part of it is `unloaded`. */
-export interface EmptySpan extends TimeRange {
+interface EmptySpan extends TimeRange {
   kind: 'gap' | 'unloaded';
 }
 

@@ -16,7 +16,7 @@ const OVERSCAN_SECONDS = 1.5 * SECONDS_PER_HOUR;
 const PHONE_WIDTHS = { hour: 220, column: 72 };
 const TABLET_WIDTHS = { hour: 300, column: 92 };
 
-export interface GuideMetrics {
+interface GuideMetrics {
   pointsPerSecond: number;
   rowHeight: number;
   rulerHeight: number;

@@ -1,12 +1,4 @@
-import {
-  addDays,
-  fromUnixTime,
-  getUnixTime,
-  roundToNearestMinutes,
-  set,
-  setHours,
-  startOfDay,
-} from 'date-fns';
+import { addDays, fromUnixTime, getUnixTime, set, setHours, startOfDay } from 'date-fns';
 
 import { SECONDS_PER_MINUTE } from '@/configs/time';
 import type { TimeRange } from '@/models/epgEvent';
@@ -27,11 +19,11 @@ export interface TimeShortcut extends TimeRange {
   kind: 'now' | 'tonight' | 'day';
 }
 
+/** It subtracts, because setting a local time is ambiguous in the hour that repeats in autumn. */
 export function getTimelineStart(nowSeconds: number): number {
-  const date = fromUnixTime(nowSeconds - MIN_PAST_SECONDS);
-  return getUnixTime(
-    roundToNearestMinutes(date, { nearestTo: SLOT_MINUTES, roundingMethod: 'floor' }),
-  );
+  const seconds = nowSeconds - MIN_PAST_SECONDS;
+  const date = fromUnixTime(seconds);
+  return seconds - (date.getMinutes() % SLOT_MINUTES) * SECONDS_PER_MINUTE - date.getSeconds();
 }
 
 /** The timeline covers the rest of today and `dayCount` whole days. */

@@ -9,7 +9,7 @@ import { getOffsetX, getSlotStart, type GuideGeometry, type GuidePosition } from
 /** An animation over a longer distance would mount and request every hour that it passes. */
 const MAX_ANIMATED_SECONDS = 2 * SECONDS_PER_HOUR;
 
-export type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
+type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
 export interface GuideScroll {
   /** In whole slots and rows, so that most scroll events cause no render. */
