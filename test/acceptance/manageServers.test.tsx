@@ -1,0 +1,100 @@
+import { WRONG_PASSWORD } from '@dev/credentials';
+import { createChannel, createEvent, createRecording, getNowSeconds } from '@test/standInServer';
+import { createTestDevice, saveActiveServer } from '@test/support/createTestDevice';
+import { launchApp, press, pullToRefresh, renderApp, typeText } from '@test/support/renderApp';
+import { fillServerForm, openServers } from '@test/support/serverForm';
+import { startTestServer } from '@test/support/startTestServer';
+import { screen, waitFor } from '@testing-library/react-native';
+
+function startServerWithChannel(name) {
+  const channel = createChannel({ name });
+  const events = [createEvent({ channelUuid: channel.uuid, start: getNowSeconds() - 60 })];
+  return startTestServer({
+    data: { channels: [channel], events, recordings: [createRecording()] },
+  });
+}
+
+function findChannel(name) {
+  return screen.findByRole('button', { name: `Play ${name}` });
+}
+
+it('returns to Servers after saving a second server', async () => {
+  const secondServer = await startServerWithChannel('Kite');
+  await renderApp({ server: await startServerWithChannel('Terra') });
+  await openServers();
+  await press('Add server');
+  await fillServerForm('Cabin', secondServer.url);
+
+  await press('Save');
+
+  expect(await screen.findByRole('button', { name: /^Cabin, / })).not.toBeSelected();
+});
+
+it('shows only the channels of the server that was chosen', async () => {
+  const device = await createTestDevice();
+  await saveActiveServer(device, await startServerWithChannel('Kite'), { name: 'Cabin' });
+  await saveActiveServer(device, await startServerWithChannel('Terra'));
+  await launchApp(device);
+  await findChannel('Terra');
+  await openServers();
+
+  await press(/^Cabin, /);
+
+  await findChannel('Kite');
+  expect(screen.queryByRole('button', { name: 'Play Terra' })).toBeNull();
+});
+
+it('removes every stored row and the password of a deleted server', async () => {
+  const { sqlite, passwords } = await renderApp({ server: await startServerWithChannel('Terra') });
+  await press(/Terra · Evening News/);
+  await press('Add to favourites');
+  await press('Back');
+  await openServers();
+  await press('Options for Living room');
+  await press('Delete');
+
+  await screen.findByText('Delete “Living room”?');
+  await press('Delete');
+
+  await screen.findByText('“Living room” deleted');
+  const tableNames = sqlite
+    .exec("SELECT name FROM sqlite_schema WHERE type = 'table'")[0]
+    .values.flat();
+  expect(tableNames.filter(name => sqlite.exec(`SELECT 1 FROM ${name}`).length > 0)).toEqual([]);
+  expect(passwords.size).toBe(0);
+});
+
+describe('after the password has changed on the server', () => {
+  async function changePassword() {
+    const server = await startServerWithChannel('Terra');
+    await renderApp({ server });
+    await findChannel('Terra');
+    server.configure({ passwords: { admin: WRONG_PASSWORD } });
+    pullToRefresh();
+    await screen.findByText('Edit server');
+  }
+
+  it('opens the server form with the cause', async () => {
+    await changePassword();
+
+    expect(await screen.findByText(/password is wrong/)).toBeVisible();
+  });
+
+  it('reconnects when the new password is saved', async () => {
+    await changePassword();
+    await typeText('Password', WRONG_PASSWORD);
+
+    await press('Save');
+
+    await waitFor(async () => expect(await findChannel('Terra')).toBeEnabled());
+  });
+
+  it('offers Sign in on the banner once the form is closed', async () => {
+    await changePassword();
+    await screen.findByLabelText('Password');
+
+    await press('Back');
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+  });
+});
