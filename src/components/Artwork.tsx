@@ -39,7 +39,9 @@ export function Artwork({ programme, channel, footer, style }: ArtworkProps): Re
   const genre = programme?.genre ?? 'none';
   return (
     <View style={[styles.frame, { backgroundColor: genreColors[genre] }, style]}>
-      {source ? (
+      {/* The watermark also shows while the image loads. */}
+      <ArtworkFallback icon={GENRE_ICONS[genre]} channel={source ? undefined : channel} />
+      {source && (
         <Image
           source={source}
           recyclingKey={attemptKey}
@@ -47,8 +49,6 @@ export function Artwork({ programme, channel, footer, style }: ArtworkProps): Re
           onError={handleError}
           style={StyleSheet.absoluteFill}
         />
-      ) : (
-        <ArtworkFallback icon={GENRE_ICONS[genre]} channel={channel} />
       )}
       {footer && <View style={styles.footer}>{footer}</View>}
     </View>

@@ -5,7 +5,7 @@ const MAX_ADDRESS_LENGTH = 2000;
 const PROTOCOL_PORTS: Record<ServerProtocol, number> = { http: 80, https: 443 };
 
 const ADDRESS_PATTERN =
-  /^(?:(https?):\/\/)?(?:([^/]*)@)?(\[[\da-f:.]+\]|[\w.-]+)(?::(\d*))?(\/[^?#]*)?(?:[?#].*)?$/i;
+  /^(?:(https?):\/\/)?(?:([^/]*)@)?(\[[\da-f:.]+\]|[\w.-]+)(?::(\d+))?(\/[^?#]*)?(?:[?#].*)?$/i;
 const BARE_IPV6_PATTERN = /^[\da-f]*:[\da-f]*:[\da-f:.]*$/i;
 const HOST_NAME_PATTERN = /^\w[\w-]*(\.\w[\w-]*)*\.?$/;
 const IPV4_PATTERN = /^((25[0-5]|2[0-4]\d|1?\d?\d)(\.(?!$)|$)){4}$/;

@@ -7,6 +7,9 @@ import type { TimeRange } from '@/models/epgEvent';
 import type { SignalMeasurement } from '@/models/serverStatus';
 
 const MINUTES_PER_HOUR = 60;
+
+/** An older date without its year could be mistaken for an upcoming one. */
+const MAX_DAYS_WITHOUT_YEAR = 300;
 const KILO = 1e3;
 const MEGA = 1e6;
 const GIGA = 1e9;
@@ -47,15 +50,20 @@ export function createFormatters({
   todayStart,
 }: FormatOptions): Formatters {
   const today = fromUnixTime(todayStart);
+  const is24Hour = uses24HourClock ?? !hasLocale12HourClock(locale);
   const timeFormat = new Intl.DateTimeFormat(locale, {
-    hour: uses24HourClock ? '2-digit' : 'numeric',
+    hour: is24Hour ? '2-digit' : 'numeric',
     minute: '2-digit',
-    hourCycle: uses24HourClock === undefined ? undefined : uses24HourClock ? 'h23' : 'h12',
+    hourCycle: is24Hour ? 'h23' : 'h12',
   });
 
   function createDayFormatter(options: Intl.DateTimeFormatOptions): (seconds: number) => string {
     const dayFormat = new Intl.DateTimeFormat(locale, options);
-    const yearFormat = new Intl.DateTimeFormat(locale, { dateStyle: 'medium' });
+    const yearFormat = new Intl.DateTimeFormat(locale, {
+      day: 'numeric',
+      month: 'short',
+      year: 'numeric',
+    });
     return seconds => {
       const date = fromUnixTime(seconds);
       const dayOffset = differenceInCalendarDays(date, today);
@@ -99,8 +107,9 @@ function createReceptionFormatters(
   };
 }
 
-/** An older date without its year could be mistaken for an upcoming one. */
-const MAX_DAYS_WITHOUT_YEAR = 300;
+function hasLocale12HourClock(locale: string): boolean {
+  return new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12 === true;
+}
 
 function getRelativeDayName(dayOffset: number): string | undefined {
   switch (dayOffset) {

@@ -27,14 +27,17 @@ defineScenario('unreachable', { settings: { isOff: true } }, async ({ page }) =>
 
 defineScenario('offline', {}, async ({ page, server }) => {
   await waitForChannels(page);
+  await page.waitForLoadState('networkidle');
   server.configure({ isOff: true });
-  await page.reload();
+  await page.getByRole('button', { name: /^3 +North News/ }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
   await page.getByText('Can’t reach Living room').waitFor();
 });
 
 defineScenario('refreshing', {}, async ({ page, server }) => {
   await waitForChannels(page);
-  server.configure({ delayMs: 60_000 });
+  await page.waitForLoadState('networkidle');
+  server.injectFault({ kind: 'hang', path: '/api/channel/grid' });
   await page.reload();
   await page.getByLabel('Refreshing').waitFor();
 });
