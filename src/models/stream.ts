@@ -14,5 +14,6 @@ export interface NamedStream {
 export interface StreamProfile {
   uuid: string;
   name: string;
+  /** The factory default. The server does not tell when an administrator has chosen another. */
   isDefault: boolean;
 }

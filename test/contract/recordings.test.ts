@@ -29,6 +29,16 @@ describeContract('recordings', context => {
     expect(await context.client.recordings.getRecordings()).toContainEqual(recording);
   });
 
+  it('lists a scheduled entry, and no stopped one, as upcoming', async () => {
+    const scheduled = await sandbox.createScheduledRecording();
+    const stopped = await sandbox.createStoppedRecording();
+
+    const uuids = (await context.client.recordings.getUpcomingRecordings()).map(({ uuid }) => uuid);
+
+    expect(uuids).toContain(scheduled.uuid);
+    expect(uuids).not.toContain(stopped.uuid);
+  });
+
   it('creates one entry for a double tap', async () => {
     const event = await sandbox.findFutureEvent();
 

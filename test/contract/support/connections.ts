@@ -4,12 +4,9 @@ import type { ServerLogin } from '@/models/server';
 import { createTvServerConnector } from '@/services/tvheadend';
 import type { TvServerClient } from '@/services/tvheadend/TvServerClient';
 import { TEST_LOGINS } from '@dev/credentials';
-import {
-  startStandInServer,
-  type StandInOptions,
-  type StandInServer,
-  type StandInVersion,
-} from '@test/standInServer';
+import type { StandInOptions, StandInServer, StandInVersion } from '@test/standInServer';
+import { addCleanup } from '@test/support/cleanup';
+import { startTestServer } from '@test/support/startTestServer';
 
 export const API_VERSIONS: StandInVersion[] = ['4.0', '4.2', '4.3'];
 export const SUPPORTED_VERSIONS: StandInVersion[] = ['3.2', '3.4', ...API_VERSIONS];
@@ -26,18 +23,10 @@ export function buildLogin(
   return { protocol: 'http', host, port, webRoot: '', ...TEST_LOGINS.admin, ...overrides };
 }
 
-const runningServers: StandInServer[] = [];
-
-afterEach(async () => {
-  const servers = runningServers.splice(0);
-  await Promise.all(servers.map(server => server.stop()));
-  expect(servers.flatMap(server => server.crashRequests)).toEqual([]);
-});
-
-/** Starts a stand-in that stops after the current test. */
+/** Starts a stand-in, and fails the test if it receives a request that crashes a real server. */
 export async function startServer(options: StandInOptions = {}): Promise<StandInServer> {
-  const server = await startStandInServer(options);
-  runningServers.push(server);
+  const server = await startTestServer(options);
+  addCleanup(() => expect(server.crashRequests).toEqual([]));
   return server;
 }
 

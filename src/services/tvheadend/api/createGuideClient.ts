@@ -1,7 +1,6 @@
-import { getUnixTime } from 'date-fns';
-
 import type { Channel } from '@/models/channel';
 import { compareByStart, isRunning, type EpgEvent, type TimeRange } from '@/models/epgEvent';
+import { getNowSeconds } from '@/utils/time';
 
 import { collectRows, splitIntoBatches } from '../common/batches';
 import type { ChannelDirectory } from '../common/ChannelDirectory';
@@ -83,7 +82,7 @@ export function createGuideClient(session: HttpSession, directory: ChannelDirect
 
     async getRunningEvents(limit, signal) {
       // `mode=now` needs 4.2.4. The descending order prefers the events that have just started.
-      const nowSeconds = getUnixTime(Date.now());
+      const nowSeconds = getNowSeconds();
       const filter = buildRangeFilter({ start: nowSeconds, stop: nowSeconds });
       const rows = await requestEventRows(
         session,

@@ -1,4 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from '@/configs/network';
+import { MS_PER_SECOND } from '@/configs/time';
 import {
   isUpcoming,
   type Recording,
@@ -146,7 +147,7 @@ function isAboutToFinish(recording: Recording): boolean {
 }
 
 function getRemainingMs(recording: Recording): number {
-  return recording.paddedRange.stop * 1000 - Date.now();
+  return recording.paddedRange.stop * MS_PER_SECOND - Date.now();
 }
 
 async function getExistingRecording(

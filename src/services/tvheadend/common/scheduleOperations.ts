@@ -1,7 +1,6 @@
-import { getUnixTime } from 'date-fns';
-
 import { hasEnded, type EpgEvent } from '@/models/epgEvent';
 import type { Recording, SeriesRule } from '@/models/recording';
+import { getNowSeconds } from '@/utils/time';
 
 import { ServerError } from '../ServerError';
 import type { ManualRecording } from '../TvServerClient';
@@ -112,7 +111,7 @@ async function getCurrentEvent(
   const event = (await gateway.getEventsAt(displayedEvent, signal)).find(
     ({ start, title }) => start === displayedEvent.start && title === displayedEvent.title,
   );
-  if (hasEnded(event ?? displayedEvent, getUnixTime(Date.now()))) {
+  if (hasEnded(event ?? displayedEvent, getNowSeconds())) {
     throw new ServerError('eventEnded', `Event ${displayedEvent.eventId} has ended`);
   }
   if (!event) {

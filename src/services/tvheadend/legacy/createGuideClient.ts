@@ -1,5 +1,3 @@
-import { getUnixTime } from 'date-fns';
-
 import { MAX_ROW_COUNT } from '@/configs/network';
 import {
   compareByStart,
@@ -8,6 +6,7 @@ import {
   type EpgEvent,
   type TimeRange,
 } from '@/models/epgEvent';
+import { getNowSeconds } from '@/utils/time';
 
 import { collectRows } from '../common/batches';
 import type { ChannelDirectory } from '../common/ChannelDirectory';
@@ -37,7 +36,7 @@ export function createGuideClient(session: HttpSession, directory: ChannelDirect
     async getRunningEvents(limit, signal) {
       // Rows are sorted by start and omit ended events, so the running ones come first.
       const events = parseEvents(await session.read(EPG_PATH, { limit }, { signal }));
-      const nowSeconds = getUnixTime(Date.now());
+      const nowSeconds = getNowSeconds();
       return events.filter(event => isRunning(event, nowSeconds));
     },
 
