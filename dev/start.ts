@@ -12,6 +12,7 @@ import { spawnExpo } from './host/spawnExpo';
 import { startCorsProxy } from './host/startCorsProxy';
 
 const PARENT_POLL_INTERVAL_MS = 1000;
+const METRO_EXIT_TIMEOUT_MS = 5000;
 
 async function serveDemoServer(listenHost: string): Promise<DemoServerSetup> {
   const standIn = await startStandInServer({ version: '4.3', data: createDemoData(new Date()) });
@@ -78,7 +79,11 @@ async function startDevEnvironment(): Promise<void> {
   );
   // The other servers run in this process and end with it.
   metro.on('exit', exitCode => process.exit(exitCode ?? 0));
-  listenForShutdown(() => metro.kill());
+  listenForShutdown(() => {
+    metro.kill('SIGTERM');
+    // Metro does not handle the signal while it crawls the file system.
+    setTimeout(() => metro.kill('SIGKILL'), METRO_EXIT_TIMEOUT_MS);
+  });
 }
 
 startDevEnvironment().catch((error: Error) => {
