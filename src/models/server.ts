@@ -57,6 +57,8 @@ export interface ServerCapabilities {
   streamProfiles: boolean;
   /** A URL can be authorized without the password. */
   streamTickets: boolean;
+  /** The same, for the stream of a mux. */
+  muxTickets: boolean;
   muxes: boolean;
   subscriptions: boolean;
   /** The server sends log lines to users who are not administrators. */

@@ -23,7 +23,7 @@ export function PlayTargetList({ stream, onClose }: PlayTargetListProps): ReactN
   const isOffline = useAppSelector(selectIsOffline);
   const players = useAppSelector(selectPlayersPreferredFirst);
   const mediaCentres = useAppSelector(selectMediaCentres);
-  const canShare = useAppSelector(selectCanShare);
+  const canShare = useAppSelector(state => selectCanShare(state, stream.target.kind));
   const rowProps = { stream, disabled: isOffline };
 
   function rememberChannel(): void {

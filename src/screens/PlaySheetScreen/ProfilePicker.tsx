@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
+import { Chip, ChipRow } from '@/components/Chip';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectStreamProfiles } from '@/store/playTargets/selectors';
-import { sizes, spacing } from '@/themes';
+import { selectProfilesDefaultFirst } from '@/store/playTargets/selectors';
 
 interface ProfilePickerProps {
   selectedName: string | undefined;
@@ -16,14 +14,14 @@ interface ProfilePickerProps {
 /** Nothing is drawn for a server without stream profiles. */
 export function ProfilePicker({ selectedName, onSelect }: ProfilePickerProps): ReactNode {
   const { t } = useTranslation('playSheet');
-  const profiles = useAppSelector(selectStreamProfiles);
+  const profiles = useAppSelector(selectProfilesDefaultFirst);
   if (profiles.length === 0) {
     return null;
   }
   return (
     <>
       <SectionLabel title={t('streamProfile')} />
-      <View style={styles.chips}>
+      <ChipRow>
         {profiles.map(({ uuid, name }) => (
           <Chip
             key={uuid}
@@ -33,16 +31,7 @@ export function ProfilePicker({ selectedName, onSelect }: ProfilePickerProps): R
             onPress={() => onSelect(name)}
           />
         ))}
-      </View>
+      </ChipRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingHorizontal: sizes.gutter,
-  },
-});

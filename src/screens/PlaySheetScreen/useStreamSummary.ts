@@ -9,7 +9,7 @@ import { calculateProgress } from '@/models/epgEvent';
 import { getRecordedSeconds } from '@/models/recording';
 import type { StreamTarget } from '@/models/stream';
 import { selectChannel } from '@/store/channels/selectors';
-import { selectCurrentEvent } from '@/store/guide/selectors';
+import { selectCurrentEvent, selectIsCurrentBlockLoaded } from '@/store/guide/selectors';
 import { selectNowSeconds } from '@/store/lifecycle/selectors';
 import { selectMux } from '@/store/muxes/selectors';
 import { selectRecording, selectWatchState } from '@/store/recordings/selectors';
@@ -46,6 +46,7 @@ function useChannelSummary(uuid: string): StreamSummary | undefined {
   const { formatTime } = useFormatters();
   const channel = useAppSelector(state => selectChannel(state, uuid));
   const event = useAppSelector(state => selectCurrentEvent(state, uuid));
+  const isGuideLoaded = useAppSelector(state => selectIsCurrentBlockLoaded(state, uuid));
   const nowSeconds = useAppSelector(selectNowSeconds);
   if (!channel) {
     return undefined;
@@ -54,7 +55,7 @@ function useChannelSummary(uuid: string): StreamSummary | undefined {
     heading: event ? formatTitle(event) : channel.name,
     caption: event
       ? joinDetails(channel.name, t('until', { time: formatTime(event.stop) }))
-      : t('noGuide'),
+      : t(isGuideLoaded ? 'noGuide' : 'live'),
     streamTitle: channel.name,
     artwork: { programme: event, channel },
     progress: event && calculateProgress(event, nowSeconds),

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useDialogs } from '@/components/dialogs/DialogProvider';
 import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { sizes, spacing } from '@/themes';
 
+import { OptionTile } from './OptionTile';
 import { RowChevron } from './RowChevron';
 
 interface ChoiceSettingProps<Value> {
@@ -17,7 +19,7 @@ interface ChoiceSettingProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Lists its options in a wide window. Otherwise it is a row that opens them in a dialog. */
+/** Shows its options as tiles in a wide window. Otherwise it is a row that opens them in a dialog. */
 export function ChoiceSetting<Value>({
   title,
   icon,
@@ -55,17 +57,29 @@ export function ChoiceSetting<Value>({
     );
   }
   return (
-    <View role="radiogroup" aria-label={title}>
+    <View role="radiogroup" aria-label={title} style={styles.group}>
       <SectionLabel title={title} />
-      {options.map(option => (
-        <ListRow
-          key={option.title}
-          title={option.title}
-          caption={option.caption}
-          isChecked={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+      <View style={styles.tiles}>
+        {options.map(option => (
+          <OptionTile
+            key={option.title}
+            title={option.title}
+            caption={option.caption}
+            isChecked={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  group: { paddingBottom: spacing.lg },
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingHorizontal: sizes.gutter,
+  },
+});

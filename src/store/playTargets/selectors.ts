@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { StreamProfile } from '@/models/stream';
+import type { StreamProfile, StreamTarget } from '@/models/stream';
 import type { ExternalPlayer } from '@/services/externalPlayers/ExternalPlayers';
 
 import type { RootState } from '../rootReducer';
@@ -17,10 +17,7 @@ export function selectPreferredPlayer(state: RootState): ExternalPlayer | undefi
 
 export const selectPlayersPreferredFirst = createSelector(
   [selectInstalledPlayers, selectPreferredPlayer],
-  (players, preferredPlayer) =>
-    preferredPlayer
-      ? [preferredPlayer, ...players.filter(player => player !== preferredPlayer)]
-      : players,
+  (players, preferredPlayer) => moveMatchesToFront(players, player => player === preferredPlayer),
 );
 
 export function selectStreamProfiles(state: RootState): StreamProfile[] {
@@ -37,7 +34,17 @@ export function selectDefaultProfileName(state: RootState): string | undefined {
   return profiles.find(({ isDefault }) => isDefault)?.name;
 }
 
+export const selectProfilesDefaultFirst = createSelector(
+  [selectStreamProfiles, selectDefaultProfileName],
+  (profiles, defaultName) => moveMatchesToFront(profiles, ({ name }) => name === defaultName),
+);
+
 /** A shared link never contains the password, so a server with one must support tickets. */
-export function selectCanShare(state: RootState): boolean {
-  return !selectActiveServer(state)?.hasPassword || selectHasCapability(state, 'streamTickets');
+export function selectCanShare(state: RootState, kind: StreamTarget['kind']): boolean {
+  const hasTickets = selectHasCapability(state, kind === 'mux' ? 'muxTickets' : 'streamTickets');
+  return hasTickets || !selectActiveServer(state)?.hasPassword;
+}
+
+function moveMatchesToFront<Item>(items: Item[], isMatch: (item: Item) => boolean): Item[] {
+  return [...items.filter(isMatch), ...items.filter(item => !isMatch(item))];
 }

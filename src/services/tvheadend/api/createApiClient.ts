@@ -54,6 +54,7 @@ function listCapabilities(apiLevel: number): ServerCapabilities {
     watchState: apiLevel >= API_LEVEL_4_2,
     streamProfiles: true,
     streamTickets: true,
+    muxTickets: true,
     muxes: true,
     subscriptions: true,
     logForAllUsers: apiLevel < API_LEVEL_4_2,

@@ -60,6 +60,7 @@ function listCapabilities(version: Version, webRoot: string): ServerCapabilities
     streamProfiles: false,
     // Under a web root the server rejects its own tickets.
     streamTickets: webRoot === '',
+    muxTickets: false,
     muxes: isAtLeast(version, FIRST_VERSION_WITH_MUX_STREAMS),
     subscriptions: isAtLeast(version, FIRST_VERSION_WITH_SUBSCRIPTIONS),
     logForAllUsers: true,
