@@ -1,4 +1,3 @@
-import { act } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle, useState } from 'react';
 
 import type { VideoEngineId, VideoEvent } from '@/models/video';
@@ -66,7 +65,11 @@ function createFakeStream(engineId: VideoEngineId, props: VideoSurfaceProps): Fa
     props,
     seekPositions: [],
     isOpen: true,
-    emit: (...events) => events.forEach(event => act(() => stream.props.onEvent(event))),
+    emit(...events) {
+      // A static import would load React Native in the Node tests that only create the engines.
+      const { act } = jest.requireActual('@testing-library/react-native');
+      events.forEach(event => act(() => stream.props.onEvent(event)));
+    },
   };
   return stream;
 }
