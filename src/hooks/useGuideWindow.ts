@@ -1,15 +1,12 @@
 import { useEffect, useId, useMemo } from 'react';
 
-import { GUIDE_BLOCK_SECONDS } from '@/configs/guide';
 import type { Failure } from '@/models/failure';
 import type { GuideArea } from '@/models/guide';
+import { listNowAndNextAreas } from '@/models/guideViewport';
 import { selectCurrentBlockStart, selectIsWindowOpen } from '@/store/guide/selectors';
 import { guideWindowClosed, guideWindowOpened } from '@/store/guide/slice';
 
 import { useAppDispatch, useAppSelector } from './useStore';
-
-/** Reaches the next event on most channels, also late in the current block. */
-const NEXT_EVENT_LOOKAHEAD_SECONDS = 3 * GUIDE_BLOCK_SECONDS;
 
 const NO_CHANNELS: string[] = [];
 
@@ -54,11 +51,7 @@ export function useNowAndNextWindow(
 ): GuideWindowStatus {
   const start = useAppSelector(selectCurrentBlockStart);
   const areas = useMemo(
-    () => [
-      { channelUuids: visibleUuids, start, stop: start + GUIDE_BLOCK_SECONDS },
-      { channelUuids: visibleUuids, start, stop: start + NEXT_EVENT_LOOKAHEAD_SECONDS },
-      { channelUuids: neighbourUuids, start, stop: start + GUIDE_BLOCK_SECONDS },
-    ],
+    () => listNowAndNextAreas(start, visibleUuids, neighbourUuids),
     [visibleUuids, neighbourUuids, start],
   );
   return useGuideWindow(areas);

@@ -4,6 +4,9 @@ import type { Channel } from './channel';
 import type { TimeRange } from './epgEvent';
 import { getBlockStart, getChannelPages, getPageIndex, type GuideArea } from './guide';
 
+/** Reaches the next event on most channels, also late in the current block. */
+const NEXT_EVENT_LOOKAHEAD_SECONDS = 3 * GUIDE_BLOCK_SECONDS;
+
 /** The visible part of the timeline. Both row indexes are inclusive. */
 export interface GuideViewport extends TimeRange {
   firstRowIndex: number;
@@ -35,5 +38,18 @@ export function listViewportAreas(
   return [
     { channelUuids: visibleUuids, start, stop },
     ...neighbours.filter(area => area.start >= firstBlockStart && area.start < limits.stop),
+  ];
+}
+
+/** Returns the areas to load for a channel list. `start` is the start of the current block. */
+export function listNowAndNextAreas(
+  start: number,
+  visibleUuids: string[],
+  neighbourUuids: string[],
+): [currentArea: GuideArea, ...laterAreas: GuideArea[]] {
+  return [
+    { channelUuids: visibleUuids, start, stop: start + GUIDE_BLOCK_SECONDS },
+    { channelUuids: visibleUuids, start, stop: start + NEXT_EVENT_LOOKAHEAD_SECONDS },
+    { channelUuids: neighbourUuids, start, stop: start + GUIDE_BLOCK_SECONDS },
   ];
 }
