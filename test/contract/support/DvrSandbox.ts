@@ -33,8 +33,13 @@ export class DvrSandbox {
   }
 
   async recordSeries(event: EpgEvent): Promise<SeriesRule> {
-    const rule = await this.context.client.recordings.recordSeries(event);
+    const { recordings } = this.context.client;
+    const rule = await recordings.recordSeries(event);
     this.ruleUuids.add(rule.uuid);
+    // A running entry outlives its rule, and then no longer refers to it.
+    (await recordings.getRecordings())
+      .filter(({ seriesRuleUuid }) => seriesRuleUuid === rule.uuid)
+      .forEach(entry => this.trackEntry(entry));
     return rule;
   }
 
@@ -67,10 +72,6 @@ export class DvrSandbox {
 
   async deleteCreatedItems(): Promise<void> {
     const { recordings } = this.context.client;
-    const ruleEntries = (await recordings.getRecordings()).filter(({ seriesRuleUuid = '' }) =>
-      this.ruleUuids.has(seriesRuleUuid),
-    );
-    ruleEntries.forEach(entry => this.trackEntry(entry));
     for (const uuid of this.ruleUuids) {
       await recordings.deleteSeriesRule(uuid);
     }
