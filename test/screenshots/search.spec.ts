@@ -35,7 +35,7 @@ defineScenario('too long', {}, async ({ page }) => {
 });
 
 defineScenario('results', {}, async ({ page }) => {
-  await searchFor(page, 'light');
+  await searchFor(page, 'harbour');
   await page.getByText(/^\d+ results$/).waitFor();
 });
 

@@ -18,7 +18,10 @@ import { Notice } from '../Notice';
 import { SkeletonRows } from '../SkeletonRows';
 import { AIRING_ROW_HEIGHT, AiringRow } from './AiringRow';
 
-const COLLAPSED_ROW_COUNT = 5;
+const INITIAL_ROW_COUNT = 5;
+
+/** The rows are not virtualized, so they are added in pages. */
+const PAGE_ROW_COUNT = 20;
 
 interface OtherAiringsProps {
   /** The event or recording on screen. */
@@ -45,7 +48,7 @@ export function OtherAirings(props: OtherAiringsProps): ReactNode {
 
 function AiringList({ current, renderAction }: OtherAiringsProps): ReactNode {
   const { t } = useTranslation(['events', 'common']);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const { title } = current;
   const query = useMemo<EventQuery>(() => ({ kind: 'airings', title }), [title]);
   const { result, failure, refresh } = useEventQuery(query);
@@ -74,7 +77,7 @@ function AiringList({ current, renderAction }: OtherAiringsProps): ReactNode {
     );
   }
 
-  const visibleAirings = isExpanded ? airings : airings.slice(0, COLLAPSED_ROW_COUNT);
+  const visibleAirings = airings.slice(0, rowCount);
   const hiddenCount = airings.length - visibleAirings.length;
   return (
     <>
@@ -87,11 +90,11 @@ function AiringList({ current, renderAction }: OtherAiringsProps): ReactNode {
       </View>
       {hiddenCount > 0 && (
         <Button
-          title={t('otherAirings.showMore', { hiddenCount })}
+          title={t('otherAirings.showMore', { rowCount: Math.min(hiddenCount, PAGE_ROW_COUNT) })}
           icon="chevron-down"
           variant="plain"
           isSmall
-          onPress={() => setIsExpanded(true)}
+          onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
           style={styles.block}
         />
       )}

@@ -1,7 +1,7 @@
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { AppText } from '@/components/AppText';
@@ -78,7 +78,7 @@ export function OnNow({ header }: { header?: ReactNode }): ReactNode {
             </AppText>
           </>
         }
-        ListEmptyComponent={<>{renderEmptyState()}</>}
+        ListEmptyComponent={<View style={styles.content}>{renderEmptyState()}</View>}
         initialNumToRender={4}
         refreshControl={refreshControl}
         keyboardDismissMode="on-drag"
