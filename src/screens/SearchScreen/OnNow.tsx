@@ -23,8 +23,15 @@ import { SkeletonRails } from './SkeletonRails';
 
 const RUNNING_QUERY: EventQuery = { kind: 'running' };
 
-/** Rails of the running events, by genre. `header` scrolls with them. */
-export function OnNow({ header }: { header?: ReactNode }): ReactNode {
+interface OnNowProps {
+  /** Scrolls with the rails. */
+  header?: ReactNode;
+  /** False when the pane beside it already has the connection banner. */
+  hasBanner?: boolean;
+}
+
+/** Rails of the running events, by genre. */
+export function OnNow({ header, hasBanner = true }: OnNowProps): ReactNode {
   const { t } = useTranslation(['search', 'common']);
   const listPadding = useListPadding();
   const listRef = useRef<FlatList<GenreGroup>>(null);
@@ -53,11 +60,13 @@ export function OnNow({ header }: { header?: ReactNode }): ReactNode {
   const otherTitle = t(groups.length > 1 ? 'onNow.otherGenres' : 'onNow.allChannels');
   return (
     <>
-      <ConnectionBanner
-        fetchTime={result?.fetchTime}
-        refreshFailure={result && failure}
-        onRetry={refresh}
-      />
+      {hasBanner && (
+        <ConnectionBanner
+          fetchTime={result?.fetchTime}
+          refreshFailure={result && failure}
+          onRetry={refresh}
+        />
+      )}
       <FlatList
         ref={listRef}
         data={groups}

@@ -43,7 +43,8 @@ export const ResultRow = memo(function ResultRow({
   const recordingStatus = useAppSelector(state => selectEventRecording(state, event)?.status);
   const isLive = useAppSelector(state => isRunning(event, selectNowSeconds(state)));
   const title = formatTitle(event);
-  const details = describeResult(event, searchText);
+  const excerpt = findExcerpt(event, searchText);
+  const details = excerpt ?? (joinDetails(event.episode, event.subtitle) || event.description);
   const recordingLabel =
     (recordingStatus === 'scheduled' || recordingStatus === 'recording') && t(recordingStatus);
   return (
@@ -76,28 +77,26 @@ export const ResultRow = memo(function ResultRow({
           <AppText variant="caption" color="textBody" isTabular numberOfLines={2}>
             {joinDetails(formatTimeRange(event), channel?.name)}
           </AppText>
-          {details !== '' && (
+          {details ? (
             <HighlightedText
               text={details}
-              searchText={searchText}
+              searchText={excerpt ? searchText : ''}
               variant="caption"
               color="textMuted"
               numberOfLines={1}
             />
-          )}
+          ) : null}
         </View>
       </Touchable>
     </SelectableRow>
   );
 });
 
-/** Returns the episode, or the matching text when the title does not explain the result. */
-function describeResult(event: EpgEvent, searchText: string): string {
-  const { title, episode, subtitle, description } = event;
-  const excerpt = splitAtMatch(title, searchText)
+/** Returns the matching part of the subtitle or description, unless the title matches. */
+function findExcerpt(event: EpgEvent, searchText: string): string | undefined {
+  return splitAtMatch(event.title, searchText)
     ? undefined
-    : createExcerpt(joinDetails(subtitle, description), searchText);
-  return excerpt ?? (joinDetails(episode, subtitle) || description) ?? '';
+    : createExcerpt(joinDetails(event.subtitle, event.description), searchText);
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/Chip';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
@@ -72,11 +72,11 @@ export function SearchResults({ input, search, ...listProps }: SearchResultsProp
           refreshControl={refreshControl}
         />
       ) : (
+        // The empty state stays at the top, because the keyboard covers the centre.
         <ScrollView
           automaticallyAdjustKeyboardInsets
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
         >
           {scopeChips}
           {renderEmptyState()}
@@ -103,7 +103,3 @@ function ScopeChips({ input }: { input: SearchInput }): ReactNode {
     </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

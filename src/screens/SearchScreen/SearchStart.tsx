@@ -39,11 +39,7 @@ export function SearchStart({ input }: { input: SearchInput }): ReactNode {
         />
       )}
       {isWide ? (
-        <ScrollView
-          automaticallyAdjustKeyboardInsets
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <ScrollView automaticallyAdjustKeyboardInsets keyboardShouldPersistTaps="handled">
           {recentSearches || (
             <EmptyState icon="search" title={t('start.title')} message={t('start.message')} />
           )}
@@ -57,5 +53,4 @@ export function SearchStart({ input }: { input: SearchInput }): ReactNode {
 
 const styles = StyleSheet.create({
   message: { marginHorizontal: sizes.gutter, marginBottom: spacing.sm },
-  content: { flexGrow: 1 },
 });

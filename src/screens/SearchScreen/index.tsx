@@ -55,7 +55,7 @@ export function SearchScreen(): ReactNode {
   const detail = selectedEvent ? (
     <EventPane key={selectedEvent.eventId} event={selectedEvent} />
   ) : (
-    <OnNow />
+    <OnNow hasBanner={!input.query} />
   );
   return (
     <SplitView detail={detail}>
