@@ -29,7 +29,7 @@ export interface ArtworkProps {
   channel: LogoChannel | undefined;
   /** Drawn along the bottom edge, such as a progress bar. */
   footer?: ReactNode;
-  /** The frame is 16:9 unless this sets both a width and a height. */
+  /** The frame is 16:9 unless this sets `aspectRatio`, which on a device overrides one dimension. */
   style?: StyleProp<ViewStyle>;
 }
 

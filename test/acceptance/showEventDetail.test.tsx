@@ -50,7 +50,7 @@ it('shows what the guide knows about the event', async () => {
   });
 
   const expectedTexts = [
-    /^Aurora One · .*\d\d:\d\d – \d\d:\d\d · 1 h$/,
+    /^Aurora One · .*\d\d:\d\d – \d\d:\d\d$/,
     'S2 E4 · The Longest Night',
     'Six weeks of darkness.',
     'Sport',

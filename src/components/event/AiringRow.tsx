@@ -20,7 +20,7 @@ export function AiringRow({ event, children }: PropsWithChildren<{ event: EpgEve
   const { formatDayAndTime } = useFormatters();
   const channelName = useAppSelector(state => selectChannel(state, event.channelUuid)?.name);
   const time = formatDayAndTime(event.start);
-  const details = joinDetails(channelName, event.episode, event.subtitle);
+  const details = joinDetails(channelName, event.episode ?? event.subtitle);
   return (
     <View role="listitem" style={styles.row}>
       <Touchable
@@ -32,7 +32,7 @@ export function AiringRow({ event, children }: PropsWithChildren<{ event: EpgEve
         <AppText variant="rowTitle" isTabular>
           {time}
         </AppText>
-        <AppText variant="caption" color="textMuted" numberOfLines={2}>
+        <AppText variant="caption" color="textMuted" numberOfLines={1}>
           {details}
         </AppText>
       </Touchable>

@@ -25,12 +25,11 @@ export function EventOverline({ event, channel }: EventOverlineProps): ReactNode
   const phase = useAppSelector(state => getEventPhase(event, selectNowSeconds(state)));
   const recordingStatus = useAppSelector(state => selectEventRecording(state, event)?.status);
   const duration = useAppSelector(state =>
-    formatDuration(event.stop - (phase === 'running' ? selectNowSeconds(state) : event.start)),
+    phase === 'running' ? formatDuration(event.stop - selectNowSeconds(state)) : undefined,
   );
-  const times =
-    phase === 'running'
-      ? joinDetails(formatTimeRange(event), t('timeLeft', { duration }))
-      : joinDetails(`${formatDayAndTime(event.start)} – ${formatTime(event.stop)}`, duration);
+  const times = duration
+    ? joinDetails(formatTimeRange(event), preventLineBreaks(t('timeLeft', { duration })))
+    : `${formatDayAndTime(event.start)} – ${formatTime(event.stop)}`;
   return (
     <ProgrammeOverline details={joinDetails(channel?.name, times)}>
       <RecordingBadge status={recordingStatus} />
@@ -38,4 +37,8 @@ export function EventOverline({ event, channel }: EventOverlineProps): ReactNode
       {!recordingStatus && phase === 'ended' && <Badge title={t('events:ended')} />}
     </ProgrammeOverline>
   );
+}
+
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
 }

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBreakpoint } from '@/hooks/useBreakpoint';
-import { spacing } from '@/themes';
+import { sizes, spacing } from '@/themes';
 
 import { Artwork, type ArtworkProps } from '../Artwork';
 
@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
   tabletText: { paddingHorizontal: spacing.lg, marginTop: spacing.sm },
   columns: { flexDirection: 'row' },
   // The padding leaves room for the back button.
-  textColumn: { flex: 1, paddingTop: 48 },
+  textColumn: { flex: 1, paddingTop: sizes.touchTarget + spacing.sm },
   artworkColumn: { width: '45%' },
 });

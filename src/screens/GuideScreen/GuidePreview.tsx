@@ -88,7 +88,7 @@ export function GuidePreview({ channel, event }: GuidePreviewProps): ReactNode {
         programme={event}
         channel={channel}
         footer={event && isLive && <LiveProgressBar range={event} />}
-        style={{ width, height }}
+        style={{ width, aspectRatio: width / height }}
       />
     </View>
   );
