@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BrandMark } from '@/components/BrandMark';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
-import { colors } from '@/themes';
+import { colors, opacities } from '@/themes';
 
 import { Screen } from './Screen';
 
@@ -19,9 +20,17 @@ export function SplitView({
     <Screen>
       <View style={styles.panes}>
         <View style={isWide ? styles.listPane : styles.fillingPane}>{children}</View>
-        {isWide && <View style={styles.fillingPane}>{detail}</View>}
+        {isWide && <View style={styles.fillingPane}>{detail || <EmptyPane />}</View>}
       </View>
     </Screen>
+  );
+}
+
+function EmptyPane(): ReactNode {
+  return (
+    <View aria-hidden style={styles.emptyPane}>
+      <BrandMark size={120} />
+    </View>
   );
 }
 
@@ -29,4 +38,10 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   listPane: { width: 400, borderRightWidth: 1, borderRightColor: colors.divider },
   fillingPane: { flex: 1 },
+  emptyPane: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    opacity: opacities.disabled,
+  },
 });

@@ -9,6 +9,10 @@ export type RecordingSegment = (typeof RECORDING_SEGMENTS)[number];
 
 export type RecordingSegments = Record<RecordingSegment, Recording[]>;
 
+export const RECORDING_GROUPINGS = ['date', 'series'] as const;
+
+export type RecordingGrouping = (typeof RECORDING_GROUPINGS)[number];
+
 const SEGMENT_BY_STATUS: Record<RecordingStatus, RecordingSegment> = {
   scheduled: 'upcoming',
   recording: 'upcoming',

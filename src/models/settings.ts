@@ -1,3 +1,4 @@
+import type { RecordingGrouping } from './recordingSections';
 import type { VideoEngineId, VideoEngineSetting } from './video';
 
 /** Settings of this device, shared by all servers. */
@@ -9,6 +10,8 @@ export interface Settings {
   subtitleLanguage?: string;
   epgDays: number;
   logCap: number;
+  /** Of the finished recordings. Absent means by date. */
+  recordingGrouping?: RecordingGrouping;
 }
 
 export const DEFAULT_SETTINGS: Settings = { videoEngine: 'automatic', epgDays: 3, logCap: 500 };

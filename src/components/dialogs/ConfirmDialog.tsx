@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,12 +18,18 @@ interface ConfirmDialogProps {
   onAnswer: (isConfirmed: boolean) => void;
 }
 
-export function ConfirmDialog({ confirmation, onAnswer }: ConfirmDialogProps): ReactNode {
+/** `children` stand between the message and the buttons. */
+export function ConfirmDialog({
+  confirmation,
+  onAnswer,
+  children,
+}: PropsWithChildren<ConfirmDialogProps>): ReactNode {
   const { t } = useTranslation();
   const { title, message, confirmLabel, cancelLabel = t('cancel'), isDestructive } = confirmation;
   return (
     <>
       <DialogHeading title={title} message={message} />
+      {children}
       <View style={styles.buttons}>
         <Button title={cancelLabel} onPress={() => onAnswer(false)} style={styles.button} />
         <Button

@@ -14,8 +14,7 @@ import { formatTitle } from '@/utils/formatters';
 import { joinDetails } from '@/utils/text';
 
 import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { DialogHeading } from '../dialogs/DialogHeading';
+import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { RecordingIndicator } from '../RecordingIndicator';
@@ -34,28 +33,22 @@ export function OverlapDialog({
   check: { overlaps, freeAiring },
   onClose,
 }: OverlapDialogProps): ReactNode {
-  const { t } = useTranslation(['recordings', 'common']);
+  const { t } = useTranslation('recordings');
   const { formatTimeRange } = useFormatters();
   return (
-    <>
-      <DialogHeading
-        title={t('overlap.title', { count: overlaps.length })}
-        message={t('overlap.message', { title: formatTitle(event), time: formatTimeRange(event) })}
-      />
+    <ConfirmDialog
+      confirmation={{
+        title: t('overlap.title', { count: overlaps.length }),
+        message: t('overlap.message', { title: formatTitle(event), time: formatTimeRange(event) }),
+        confirmLabel: t('overlap.recordAnyway'),
+      }}
+      onAnswer={isConfirmed => onClose(isConfirmed ? event : undefined)}
+    >
       {overlaps.map(recording => (
         <OverlapRow key={recording.uuid} recording={recording} />
       ))}
       {freeAiring && <Suggestion airing={freeAiring} onPress={() => onClose(freeAiring)} />}
-      <View style={styles.buttons}>
-        <Button title={t('common:cancel')} onPress={() => onClose()} style={styles.button} />
-        <Button
-          title={t('overlap.recordAnyway')}
-          variant="primary"
-          onPress={() => onClose(event)}
-          style={styles.button}
-        />
-      </View>
-    </>
+    </ConfirmDialog>
   );
 }
 
@@ -89,8 +82,8 @@ function Suggestion({ airing, onPress }: { airing: EpgEvent; onPress: () => void
       <SectionLabel title={t('overlap.suggestion')} />
       <ListRow
         icon="calendar-check"
-        title={t('overlap.recordInstead', { time: formatDayAndTime(airing.start) })}
-        caption={joinDetails(channelName, airing.episode, airing.subtitle)}
+        title={t('overlap.recordInstead')}
+        caption={joinDetails(formatDayAndTime(airing.start), channelName, airing.episode)}
         trailing={<Icon name="chevron-right" size={18} color="textMuted" />}
         onPress={onPress}
         style={styles.suggestion}
@@ -111,16 +104,9 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   suggestion: {
     marginHorizontal: sizes.gutter,
+    marginBottom: spacing.sm,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: sizes.radius,
   },
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    paddingHorizontal: sizes.gutter,
-    paddingTop: spacing.lg,
-  },
-  button: { flexGrow: 1, minWidth: '40%' },
 });

@@ -5,7 +5,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { EpgEvent } from '@/models/epgEvent';
 import { isPlayable, type Recording } from '@/models/recording';
 import { describeRecordingFailure } from '@/utils/describeRecording';
-import { formatDuration } from '@/utils/formatters';
 import { joinDetails } from '@/utils/text';
 
 import { Badge } from '../Badge';
@@ -64,9 +63,7 @@ export function RecordingDetails({
       <ProgrammeSummary
         programme={recording}
         overline={
-          <ProgrammeOverline
-            details={joinDetails(channelName, times, formatDuration(stop - start))}
-          >
+          <ProgrammeOverline details={joinDetails(channelName, times)}>
             <RecordingBadge status={status} />
             {hasFailed && <Badge title={t('segments.failed')} tone="warning" />}
           </ProgrammeOverline>

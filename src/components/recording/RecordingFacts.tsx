@@ -11,6 +11,7 @@ import { selectIsOffline } from '@/store/connection/selectors';
 import { selectSeriesRules, selectWatchState } from '@/store/recordings/selectors';
 import { colors, sizes, spacing } from '@/themes';
 import { describeWatchState } from '@/utils/describeRecording';
+import { formatDuration } from '@/utils/formatters';
 import { joinDetails } from '@/utils/text';
 
 import { AppText } from '../AppText';
@@ -20,6 +21,7 @@ export function RecordingFacts({ recording }: { recording: Recording }): ReactNo
   const { t } = useTranslation('recordings');
   const { formatBytes, formatTimeRange } = useFormatters();
   const { filesize, fileExtension, error } = recording;
+  const range = applyPadding(recording, recording.padding);
   const rule = useAppSelector(state =>
     selectSeriesRules(state).find(({ uuid }) => uuid === recording.seriesRuleUuid),
   );
@@ -28,7 +30,7 @@ export function RecordingFacts({ recording }: { recording: Recording }): ReactNo
       {isPlayable(recording) && !isUpcoming(recording) && <WatchFact recording={recording} />}
       <Fact
         name={t('detail.time')}
-        value={formatTimeRange(applyPadding(recording, recording.padding))}
+        value={joinDetails(formatTimeRange(range), formatDuration(range.stop - range.start))}
       />
       {filesize !== undefined && (
         <Fact

@@ -20,6 +20,7 @@ import type { Recording } from '@/models/recording';
 import {
   groupByDay,
   groupBySeries,
+  type RecordingGrouping,
   type RecordingListItem,
   type RecordingSegment,
 } from '@/models/recordingSections';
@@ -30,15 +31,13 @@ import { RecordingRow } from './RecordingRow';
 import { SeriesRow } from './SeriesRow';
 import { SeriesRules } from './SeriesRules';
 
-export type Grouping = 'date' | 'series';
-
 /** By default the list scrolls to follow its first visible row when a filter changes the rows. */
 const FIXED_SCROLL_POSITION = { disabled: true };
 
 interface RecordingListProps {
   segment: RecordingSegment;
   recordings: Recording[];
-  grouping: Grouping;
+  grouping: RecordingGrouping;
   filterText: string;
   onClearFilter: () => void;
   selectedUuid: string | undefined;
@@ -59,7 +58,7 @@ export function RecordingList({
 }: RecordingListProps): ReactNode {
   const { t } = useTranslation('recordings');
   const { formatDay } = useFormatters();
-  const { isCompact, isWide } = useBreakpoint();
+  const { isCompact, isShort, isWide } = useBreakpoint();
   const listPadding = useListPadding();
   const listRef = useRef<FlashListRef<RecordingListItem>>(null);
   useScrollToTop(listRef);
@@ -108,10 +107,9 @@ export function RecordingList({
     [t, formatDay, toggleSeries, selectedUuid, onSelect],
   );
 
-  const columnCount = isCompact || isWide || grouping === 'series' ? 1 : 2;
+  const columnCount = isCompact || isShort || isWide || grouping === 'series' ? 1 : 2;
   return (
     <FlashList
-      key={columnCount}
       ref={listRef}
       data={items}
       renderItem={renderItem}
@@ -124,6 +122,9 @@ export function RecordingList({
         <>
           {segment === 'upcoming' && <SeriesRules filterText={filterText} />}
           {segment === 'finished' && filterText === '' && <ContinueWatchingRail />}
+          {grouping === 'series' && items.length > 0 && (
+            <SectionLabel title={t('grouping.seriesHeading')} />
+          )}
         </>
       }
       ListEmptyComponent={

@@ -2,7 +2,6 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { useRecordingArtwork } from '@/components/recording/useRecordingArtwork';
 import { RecordingIndicator } from '@/components/RecordingIndicator';
@@ -37,7 +36,7 @@ export const RecordingRow = memo(function RecordingRow({
   const { play, openDetail } = useRecordingActions(recording.uuid);
   const isOffline = useAppSelector(selectIsOffline);
   const artwork = useRecordingArtwork(recording);
-  const { name, title, caption, details, status, statusColor } = useRowText(recording, context);
+  const { name, title, caption, statusLine } = useRowText(recording, context);
   const playLabel = t('play.named', { title: name });
   const playsOnPress = !onSelect && !isOffline && recording.status === 'completed';
 
@@ -55,22 +54,15 @@ export const RecordingRow = memo(function RecordingRow({
     <SelectableRow isSelected={isSelected}>
       <RowFrame
         label={playsOnPress ? playLabel : name}
-        accessibilityHint={joinDetails(caption, details, status)}
+        accessibilityHint={joinDetails(caption, statusLine.details, statusLine.status)}
         aria-selected={onSelect && isSelected}
         onPress={handlePress}
         artwork={{ ...artwork, style: context === 'episode' && styles.episodeThumbnail }}
         title={title}
         indicator={<RecordingIndicator status={recording.status} />}
         caption={caption}
-      >
-        <AppText variant="caption" color="textMuted" numberOfLines={1}>
-          {details}
-          {details && status ? ' · ' : ''}
-          <AppText variant="caption" color={statusColor}>
-            {status}
-          </AppText>
-        </AppText>
-      </RowFrame>
+        statusLine={statusLine}
+      />
       {onSelect && isPlayable(recording) ? (
         <IconButton
           icon="play"

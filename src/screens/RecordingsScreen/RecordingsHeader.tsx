@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useDialogs } from '@/components/dialogs/DialogProvider';
 import { IconButton } from '@/components/IconButton';
 import { SearchField } from '@/components/SearchField';
+import { useAppDispatch } from '@/hooks/useStore';
 import { TabHeader } from '@/layouts/TabHeader';
-
-import type { Grouping } from './RecordingList';
+import { RECORDING_GROUPINGS, type RecordingGrouping } from '@/models/recordingSections';
+import { settingsChanged } from '@/store/settings/slice';
 
 const GROUPING_ICONS = { date: 'calendar-days', series: 'layers' } as const;
 
@@ -15,8 +16,7 @@ interface RecordingsHeaderProps {
   filterText: string;
   onFilterChange: (text: string) => void;
   /** Absent where the grouping cannot be changed. */
-  grouping: Grouping | undefined;
-  onGroupingChange: (grouping: Grouping) => void;
+  grouping: RecordingGrouping | undefined;
 }
 
 export function RecordingsHeader({
@@ -24,9 +24,9 @@ export function RecordingsHeader({
   filterText,
   onFilterChange,
   grouping,
-  onGroupingChange,
 }: RecordingsHeaderProps): ReactNode {
   const { t } = useTranslation(['recordings', 'navigation']);
+  const dispatch = useAppDispatch();
   const dialogs = useDialogs();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
 
@@ -38,7 +38,7 @@ export function RecordingsHeader({
   async function chooseGrouping(): Promise<void> {
     const chosen = await dialogs.choose({
       title: t('grouping.title'),
-      options: (['date', 'series'] as const).map(value => ({
+      options: RECORDING_GROUPINGS.map(value => ({
         value,
         title: t(`grouping.${value}`),
         icon: GROUPING_ICONS[value],
@@ -46,7 +46,7 @@ export function RecordingsHeader({
       })),
     });
     if (chosen) {
-      onGroupingChange(chosen);
+      dispatch(settingsChanged({ recordingGrouping: chosen }));
     }
   }
 

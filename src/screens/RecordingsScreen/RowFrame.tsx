@@ -1,13 +1,23 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Artwork, type ArtworkProps } from '@/components/Artwork';
 import { Touchable, type TouchableProps } from '@/components/Touchable';
-import { sizes, spacing } from '@/themes';
+import { type ColorName, sizes, spacing } from '@/themes';
 
 export const ROW_HEIGHT = 84;
 export const THUMBNAIL_SIZE = { width: 112, height: 63 };
+
+/** From this font scale a line holds too few words, so the text wraps. */
+const WRAPPING_FONT_SCALE = 1.3;
+
+/** The last line of a row. Only `status` has `statusColor`. */
+export interface StatusLine {
+  details?: string;
+  status: string;
+  statusColor: ColorName;
+}
 
 interface RowFrameProps extends Omit<TouchableProps, 'children' | 'feedback'> {
   artwork: ArtworkProps;
@@ -15,35 +25,45 @@ interface RowFrameProps extends Omit<TouchableProps, 'children' | 'feedback'> {
   /** Follows the title, such as a recording indicator. */
   indicator?: ReactNode;
   caption: string;
+  statusLine?: StatusLine;
   /** Not interactive. */
   trailing?: ReactNode;
 }
 
-/** The thumbnail and text of a row. `children` are its last line. */
+/** The thumbnail and text of a row. */
 export function RowFrame({
   artwork,
   title,
   indicator,
   caption,
   trailing,
-  children,
+  statusLine,
   style,
   ...touchableProps
-}: PropsWithChildren<RowFrameProps>): ReactNode {
+}: RowFrameProps): ReactNode {
+  const lineCount = useWindowDimensions().fontScale < WRAPPING_FONT_SCALE ? 1 : 3;
   return (
     <Touchable feedback="highlight" style={[styles.row, style]} {...touchableProps}>
       <Artwork {...artwork} style={[styles.thumbnail, artwork.style]} />
       <View style={styles.text}>
         <View style={styles.titleRow}>
-          <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
+          <AppText variant="rowTitle" numberOfLines={lineCount} style={styles.title}>
             {title}
           </AppText>
           {indicator}
         </View>
-        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+        <AppText variant="caption" color="textMuted" numberOfLines={lineCount}>
           {caption}
         </AppText>
-        {children}
+        {statusLine && (
+          <AppText variant="caption" color="textMuted" numberOfLines={lineCount}>
+            {statusLine.details}
+            {statusLine.details && statusLine.status ? ' · ' : ''}
+            <AppText variant="caption" color={statusLine.statusColor}>
+              {statusLine.status}
+            </AppText>
+          </AppText>
+        )}
       </View>
       {trailing}
     </Touchable>

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
@@ -51,14 +50,13 @@ export function SeriesRow({ recordings, isExpanded, onPress }: SeriesRowProps): 
       trailing={
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="textMuted" />
       }
+      statusLine={
+        newCount > 0
+          ? { status: t('series.newCount', { count: newCount }), statusColor: 'accent' }
+          : undefined
+      }
       style={styles.row}
-    >
-      {newCount > 0 && (
-        <AppText variant="caption" color="accent">
-          {t('series.newCount', { count: newCount })}
-        </AppText>
-      )}
-    </RowFrame>
+    />
   );
 }
 

@@ -14,7 +14,11 @@ import { Screen, useListPadding } from '@/layouts/Screen';
 import { SplitView } from '@/layouts/SplitView';
 import { TabHeader } from '@/layouts/TabHeader';
 import type { RecordingSegment } from '@/models/recordingSections';
-import { selectRecordingList, selectRecordingSegments } from '@/store/recordings/selectors';
+import {
+  selectRecordingList,
+  selectRecordingSegments,
+  selectSeriesRuleList,
+} from '@/store/recordings/selectors';
 import {
   recordingsRefreshRequested,
   recordingsScreenBlurred,
@@ -22,8 +26,9 @@ import {
 } from '@/store/recordings/slice';
 import type { RootState } from '@/store/rootReducer';
 import { selectActiveServer } from '@/store/servers/selectors';
+import { selectSettings } from '@/store/settings/selectors';
 
-import { type Grouping, RecordingList } from './RecordingList';
+import { RecordingList } from './RecordingList';
 import { RecordingsHeader } from './RecordingsHeader';
 import { ROW_HEIGHT, THUMBNAIL_SIZE } from './RowFrame';
 import { SegmentTabs } from './SegmentTabs';
@@ -65,6 +70,7 @@ function RecordingBrowser(): ReactNode {
   const listPadding = useListPadding();
   const { fetchTime, failure, isRefreshing } = useAppSelector(selectRecordingList);
   const { refresh, refreshControl } = useRefreshControl(isRefreshing, [recordingsRefreshRequested]);
+  const ruleFailure = useAppSelector(state => selectSeriesRuleList(state).failure);
   const isLoaded = fetchTime !== undefined;
 
   const defaultSegment = useAppSelector(selectDefaultSegment);
@@ -73,7 +79,7 @@ function RecordingBrowser(): ReactNode {
     setSegment(defaultSegment);
   }
   const activeSegment = segment ?? defaultSegment;
-  const [grouping, setGrouping] = useState<Grouping>('date');
+  const grouping = useAppSelector(state => selectSettings(state).recordingGrouping ?? 'date');
   const [filterText, setFilterText] = useState('');
   const segments = useFilteredSegments(filterText);
   const recordings = segments[activeSegment];
@@ -95,11 +101,14 @@ function RecordingBrowser(): ReactNode {
         isRefreshing={isRefreshing && isLoaded}
         filterText={filterText}
         onFilterChange={setFilterText}
-        grouping={isLoaded && activeSegment === 'finished' ? grouping : undefined}
-        onGroupingChange={setGrouping}
+        grouping={activeSegment === 'finished' && recordings.length > 0 ? grouping : undefined}
       />
       {isLoaded && (
-        <ConnectionBanner fetchTime={fetchTime} refreshFailure={failure} onRetry={refresh} />
+        <ConnectionBanner
+          fetchTime={fetchTime}
+          refreshFailure={failure ?? (activeSegment === 'upcoming' ? ruleFailure : undefined)}
+          onRetry={refresh}
+        />
       )}
       <SegmentTabs
         activeSegment={activeSegment}

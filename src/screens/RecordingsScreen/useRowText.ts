@@ -5,22 +5,18 @@ import { useAppSelector } from '@/hooks/useStore';
 import { getWatchStatus, type Recording } from '@/models/recording';
 import type { RecordingRowContext } from '@/models/recordingSections';
 import { selectWatchState } from '@/store/recordings/selectors';
-import type { ColorName } from '@/themes';
 import { describeRecordingFailure, describeWatchState } from '@/utils/describeRecording';
 import { formatDuration, formatTitle } from '@/utils/formatters';
 import { joinDetails } from '@/utils/text';
 
-interface StatusLine {
-  details: string;
-  status: string;
-  statusColor: ColorName;
-}
+import type { StatusLine } from './RowFrame';
 
-interface RowText extends StatusLine {
+interface RowText {
   /** Identifies the row for a screen reader. */
   name: string;
   title: string;
   caption: string;
+  statusLine: StatusLine;
 }
 
 export function useRowText(recording: Recording, context: RecordingRowContext): RowText {
@@ -62,8 +58,8 @@ export function useRowText(recording: Recording, context: RecordingRowContext): 
     title: isEpisodeTitle ? episode : title,
     caption:
       context === 'dated'
-        ? joinDetails(channelName, formatTime(start), formatDuration(stop - start))
+        ? joinDetails(formatTime(start), channelName, formatDuration(stop - start))
         : joinDetails(formatDayAndTime(start), channelName),
-    ...createStatusLine(),
+    statusLine: createStatusLine(),
   };
 }

@@ -1,4 +1,3 @@
-import isEqual from 'fast-deep-equal';
 import { put, type SagaGenerator, select, takeEvery } from 'typed-redux-saga';
 
 import type { Recording, WatchState } from '@/models/recording';
@@ -21,7 +20,7 @@ export function* persistWatchStates(): SagaGenerator<void> {
 
 /**
  * Discards the device's state of each recording that, since `previousByUuid`, was deleted or was
- * played by another client.
+ * played by another client. The watched flag is no evidence: opening the file also sets it.
  */
 export function* discardOutdatedWatchStates(
   previousByUuid: Map<string, Recording>,
@@ -30,7 +29,8 @@ export function* discardOutdatedWatchStates(
   for (const uuid of Object.keys(yield* select(selectDeviceWatchStates))) {
     const previous = previousByUuid.get(uuid);
     const current = currentByUuid.get(uuid);
-    if (previous && (!current || !isEqual(previous.watchState, current.watchState))) {
+    const hasMoved = previous?.watchState?.positionSeconds !== current?.watchState?.positionSeconds;
+    if (previous && (!current || hasMoved)) {
       yield* discardDeviceWatchState(uuid);
     }
   }
