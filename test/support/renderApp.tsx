@@ -57,7 +57,9 @@ export async function launchApp(device: TestDevice, window = PHONE_WINDOW): Prom
   function quit(): void {
     if (isRunning) {
       isRunning = false;
-      // The auto-hide timer of a toast would otherwise start after the unmount.
+      // The auto-hide timer of a toast would otherwise start after the unmount. The first call
+      // also renders a toast that is still pending, which the second one hides.
+      act(() => hideMessage());
       act(() => hideMessage());
       view.unmount();
       runtime.stop();
