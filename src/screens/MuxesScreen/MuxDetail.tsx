@@ -12,9 +12,10 @@ import { useListPadding } from '@/layouts/Screen';
 import type { Mux } from '@/models/mux';
 import { selectIsOffline } from '@/store/connection/selectors';
 import { colors, genreColors, spacing } from '@/themes';
+import { formatMuxTitle } from '@/utils/formatMuxTitle';
 import { joinDetails } from '@/utils/text';
 
-import { formatMuxTitle, getReceptionIcon } from './muxPresentation';
+import { getReceptionIcon } from './muxPresentation';
 
 interface MuxDetailProps {
   mux: Mux;

@@ -13,9 +13,10 @@ import { useAppSelector } from '@/hooks/useStore';
 import type { Mux } from '@/models/mux';
 import { selectIsOffline } from '@/store/connection/selectors';
 import { opacities, sizes, spacing } from '@/themes';
+import { formatMuxTitle } from '@/utils/formatMuxTitle';
 import { joinDetails } from '@/utils/text';
 
-import { formatMuxTitle, getScanSymbol } from './muxPresentation';
+import { getScanSymbol } from './muxPresentation';
 import { NETWORK_TILE_SIZE } from './NetworkRow';
 
 const PLAY_COLUMN_WIDTH = 56;

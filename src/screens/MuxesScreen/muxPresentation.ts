@@ -1,10 +1,6 @@
-import { t } from 'i18next';
-
 import type { IconName } from '@/components/Icon';
 import type { Mux, MuxScanResult, MuxScanState } from '@/models/mux';
-import { parseTuning } from '@/models/reception';
 import type { ColorName } from '@/themes';
-import type { Formatters } from '@/utils/formatters';
 
 interface ScanSymbol {
   name: IconName;
@@ -33,17 +29,4 @@ export function getReceptionIcon(mux: Mux | undefined): IconName {
     return 'satellite-dish';
   }
   return mux.deliverySystem?.includes('-C') ? 'cable' : 'radio-tower';
-}
-
-/** `586 MHz`, `11.494 GHz H`, or the name of a mux without a frequency. */
-export function formatMuxTitle(
-  { name, frequencyHz }: Mux,
-  { formatFrequency }: Formatters,
-): string {
-  if (frequencyHz === undefined) {
-    return name || t('muxes:unnamedMux');
-  }
-  const polarisation = parseTuning(name)?.polarisation;
-  const frequency = formatFrequency(frequencyHz);
-  return polarisation ? `${frequency} ${polarisation}` : frequency;
 }

@@ -13,6 +13,7 @@ import { selectCurrentEvent, selectIsCurrentBlockLoaded } from '@/store/guide/se
 import { selectNowSeconds } from '@/store/lifecycle/selectors';
 import { selectMux } from '@/store/muxes/selectors';
 import { selectRecording, selectWatchState } from '@/store/recordings/selectors';
+import { formatMuxTitle } from '@/utils/formatMuxTitle';
 import { formatDuration, formatTitle } from '@/utils/formatters';
 import { joinDetails } from '@/utils/text';
 
@@ -90,13 +91,15 @@ function useRecordingSummary(uuid: string): StreamSummary | undefined {
 
 function useMuxSummary(uuid: string): StreamSummary | undefined {
   const { t } = useTranslation('playSheet');
+  const formatters = useFormatters();
   const mux = useAppSelector(state => selectMux(state, uuid));
   if (!mux) {
     return undefined;
   }
+  const title = formatMuxTitle(mux, formatters);
   return {
-    heading: mux.name,
+    heading: title,
     caption: joinDetails(t('mux'), mux.networkName, mux.deliverySystem),
-    streamTitle: mux.name,
+    streamTitle: title,
   };
 }

@@ -58,7 +58,9 @@ export function* playOnMediaCentre(
   if ((yield* getActiveServer()).hasPassword) {
     return { isSuccess: false, failureKind: 'serverHasPassword' };
   }
-  const url = yield* callServer(async client => client.streams.buildPlainUrl(target));
+  const url = yield* callServer((client, signal) =>
+    client.streams.createExternalUrl(target, signal),
+  );
   const login = yield* getLogin(mediaCentre);
   return yield* callMediaCentre(client => client.playStream(login, url));
 }
