@@ -1,6 +1,6 @@
 import { useEffect, useImperativeHandle, useState } from 'react';
 
-import type { VideoEngineId, VideoEvent } from '@/models/video';
+import type { VideoEngineId } from '@/models/video';
 import type {
   VideoEngine,
   VideoEngines,
@@ -13,7 +13,6 @@ export interface FakeStream {
   props: VideoSurfaceProps;
   seekPositions: number[];
   isOpen: boolean;
-  emit: (...events: VideoEvent[]) => void;
 }
 
 export interface FakeVideoEngines extends VideoEngines {
@@ -33,7 +32,7 @@ export function createFakeVideoEngines(): FakeVideoEngines {
 /** Has the capabilities of the device engine with the same id. */
 function createFakeEngine(engineId: VideoEngineId, streams: FakeStream[]): VideoEngine {
   function FakeSurface(props: VideoSurfaceProps): null {
-    const [stream] = useState(() => createFakeStream(engineId, props));
+    const [stream] = useState<FakeStream>({ engineId, props, seekPositions: [], isOpen: true });
     useEffect(() => {
       Object.assign(stream, { props });
     });
@@ -57,19 +56,4 @@ function createFakeEngine(engineId: VideoEngineId, streams: FakeStream[]): Video
     canShowPictureInPicture: isSystem,
     Surface: FakeSurface,
   };
-}
-
-function createFakeStream(engineId: VideoEngineId, props: VideoSurfaceProps): FakeStream {
-  const stream: FakeStream = {
-    engineId,
-    props,
-    seekPositions: [],
-    isOpen: true,
-    emit(...events) {
-      // A static import would load React Native in the Node tests that only create the engines.
-      const { act } = jest.requireActual('@testing-library/react-native');
-      events.forEach(event => act(() => stream.props.onEvent(event)));
-    },
-  };
-  return stream;
 }

@@ -9,5 +9,11 @@ export function Backdrop({ programme }: Pick<ArtworkProps, 'programme'>): ReactN
 }
 
 const styles = StyleSheet.create({
-  artwork: { position: 'absolute', width: '100%', height: '100%', aspectRatio: 'auto' },
+  artwork: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    aspectRatio: 'auto',
+    opacity: 0.6,
+  },
 });

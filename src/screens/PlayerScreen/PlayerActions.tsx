@@ -6,6 +6,7 @@ import { useDialogs } from '@/components/dialogs/DialogProvider';
 import { Dot } from '@/components/RecordingIndicator';
 import { useRecordNow } from '@/hooks/useRecordNow';
 import type { Channel } from '@/models/channel';
+import { isStreamOpen } from '@/store/playback/playbackState';
 
 import { usePlayer } from './PlayerContext';
 import { TrackMenu } from './TrackMenu';
@@ -24,7 +25,7 @@ export function PlayerActions(appearance: ActionAppearance): ReactNode {
         title={t('tracks.title')}
         icon="captions"
         isSmall
-        disabled={!playback.tracks}
+        disabled={!playback.tracks || !isStreamOpen(playback.status)}
         onPress={() => void dialogs.open(close => <TrackMenu onClose={close} />)}
         {...appearance}
       />

@@ -92,6 +92,6 @@ const styles = StyleSheet.create({
   },
   details: { gap: spacing.xs, padding: sizes.gutter },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
-  action: { flexGrow: 1, maxWidth: sizes.formWidth },
+  action: { flexGrow: 1, maxWidth: 360 },
   episode: { marginTop: spacing.lg },
 });

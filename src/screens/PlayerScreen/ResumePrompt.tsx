@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Artwork } from '@/components/Artwork';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { ProgressBar } from '@/components/ProgressBar';
+import { useAppSelector } from '@/hooks/useStore';
 import { getRecordedSeconds } from '@/models/recording';
 import type { StreamTarget } from '@/models/stream';
+import { selectChannel } from '@/store/channels/selectors';
 import { colors, spacing } from '@/themes';
 import { formatPosition } from '@/utils/formatPosition';
 import { joinDetails } from '@/utils/text';
@@ -26,15 +29,20 @@ interface ResumePromptProps {
 export function ResumePrompt({ target, resumeSeconds, onChoose }: ResumePromptProps): ReactNode {
   const { t } = useTranslation('player');
   const navigation = useNavigation();
-  const { overlayPadding, isTablet } = usePlayerLayout();
+  const { overlayPadding, isPortrait, isTablet } = usePlayerLayout();
   const { title, origin, recording } = usePlayerSubject(target);
+  const channel = useAppSelector(state => recording && selectChannel(state, recording.channelUuid));
   const episodeDetails = joinDetails(recording?.episode, recording?.subtitle);
   return (
     <View style={styles.screen}>
-      <Backdrop programme={recording} />
+      {!isPortrait && <Backdrop programme={recording} />}
       <View style={[styles.overlay, overlayPadding]}>
         <IconButton icon="x" label={t('closePlayer')} size={24} onPress={navigation.goBack} />
-        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          bounces={false}
+          contentContainerStyle={[styles.content, isPortrait ? styles.portrait : styles.landscape]}
+        >
+          {isPortrait && <Artwork programme={recording} channel={channel} style={styles.artwork} />}
           <AppText color="textBody">{origin}</AppText>
           <AppText role="heading" variant={isTablet ? 'display' : 'title'} numberOfLines={3}>
             {title}
@@ -72,11 +80,12 @@ const styles = StyleSheet.create({
   overlay: { flex: 1, backgroundColor: colors.videoScrim },
   content: {
     flexGrow: 1,
-    maxWidth: 480,
-    justifyContent: 'flex-end',
     gap: spacing.xs,
     padding: spacing.md,
   },
+  portrait: { justifyContent: 'center' },
+  landscape: { maxWidth: 480, justifyContent: 'flex-end' },
+  artwork: { marginBottom: spacing.lg },
   progress: { marginVertical: spacing.md, backgroundColor: colors.outline },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },

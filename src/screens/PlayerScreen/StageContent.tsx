@@ -34,13 +34,15 @@ export function StageContent(): ReactNode {
   }
   return (
     <View style={styles.content}>
-      <View style={styles.above}>
-        {isAudioOnly(playback) && subject.channel && (
-          <ChannelLogo channel={subject.channel} width={isTablet ? 200 : 88} />
-        )}
-      </View>
+      {isAudioOnly(playback) && subject.channel ? (
+        <View style={styles.logo}>
+          <ChannelLogo channel={subject.channel} width={isTablet ? 240 : 112} hasTile={false} />
+        </View>
+      ) : (
+        <View style={styles.spacer} />
+      )}
       <TransportControls />
-      <View style={styles.below}>{visibility.isVisible && <StatusLabel />}</View>
+      <View style={styles.spacer}>{visibility.isVisible && <StatusLabel />}</View>
     </View>
   );
 }
@@ -113,6 +115,6 @@ function EndMessage(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', gap: spacing.md, pointerEvents: 'box-none' },
-  above: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'none' },
-  below: { flex: 1, pointerEvents: 'none' },
+  logo: { flexGrow: 1, justifyContent: 'flex-end', pointerEvents: 'none' },
+  spacer: { flex: 1, minHeight: 32, pointerEvents: 'none' },
 });

@@ -87,6 +87,8 @@ function CastButton(): ReactNode {
   const { playback, subject } = usePlayer();
   const receiverName = useAppSelector(selectCastReceiver)?.name;
   const castStatus = useAppSelector(selectCastStatus);
+  // A channel's name outlasts its programme.
+  const title = subject.channel?.name ?? subject.title;
   if (receiverName === undefined || castStatus === 'playing') {
     return null;
   }
@@ -98,7 +100,7 @@ function CastButton(): ReactNode {
     <IconButton
       icon="cast"
       label={t('cast.start', { receiverName })}
-      onPress={() => dispatch(castRequested({ target: playback.target, title: subject.title }))}
+      onPress={() => dispatch(castRequested({ target: playback.target, title }))}
     />
   );
 }

@@ -11,7 +11,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { isIdle } from '@/store/playback/playbackState';
 import { selectAdjacentChannel, selectDurationSeconds } from '@/store/playback/selectors';
 import { playbackActions } from '@/store/playback/slice';
-import { colors, fontFamilies } from '@/themes';
+import { colors } from '@/themes';
 
 import { usePlayer } from './PlayerContext';
 import { usePlayerLayout } from './usePlayerLayout';
@@ -75,9 +75,9 @@ function SkipButton({ offsetSeconds }: { offsetSeconds: number }): ReactNode {
       style={styles.sideButton}
       onPress={() => seekTo(Math.min(Math.max(positionSeconds, 0), durationSeconds))}
     >
-      <Icon name={isForward ? 'rotate-cw' : 'rotate-ccw'} size={40} />
+      <Icon name={isForward ? 'rotate-cw' : 'rotate-ccw'} size={30} />
       <AppText allowFontScaling={false} variant="tabLabel" style={styles.skipSeconds}>
-        {seconds}
+        {t('skipSeconds', { seconds })}
       </AppText>
     </Touchable>
   );
@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  skipSeconds: { position: 'absolute', fontFamily: fontFamilies.bold },
+  skipSeconds: { position: 'absolute', bottom: -4 },
 });

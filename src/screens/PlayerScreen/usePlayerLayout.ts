@@ -18,7 +18,7 @@ export function usePlayerLayout(): PlayerLayout {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isTablet = Math.min(width, height) >= TABLET_MIN_SIDE;
-  const margin = isTablet ? spacing.xl : spacing.sm;
+  const margin = isTablet ? spacing.xl : spacing.md;
   return {
     isPortrait: height > width,
     isTablet,

@@ -9,7 +9,11 @@ import type { EpgEvent } from '@/models/epgEvent';
 import type { Recording } from '@/models/recording';
 import type { StreamTarget } from '@/models/stream';
 import { selectChannel } from '@/store/channels/selectors';
-import { selectCurrentEvent, selectNextEvent } from '@/store/guide/selectors';
+import {
+  selectCurrentEvent,
+  selectIsCurrentBlockLoaded,
+  selectNextEvent,
+} from '@/store/guide/selectors';
 import { selectMux } from '@/store/muxes/selectors';
 import { selectRecording } from '@/store/recordings/selectors';
 import { formatTitle } from '@/utils/formatters';
@@ -29,11 +33,12 @@ export interface PlayerSubject {
 }
 
 export function usePlayerSubject({ kind, uuid }: StreamTarget): PlayerSubject {
-  const { t } = useTranslation(['player', 'common']);
+  const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const channel = useAppSelector(state => selectChannel(state, uuid));
   const event = useAppSelector(state => selectCurrentEvent(state, uuid));
   const nextEvent = useAppSelector(state => selectNextEvent(state, uuid));
+  const isGuideLoaded = useAppSelector(state => selectIsCurrentBlockLoaded(state, uuid));
   const recording = useAppSelector(state => selectRecording(state, uuid));
   const mux = useAppSelector(state => selectMux(state, uuid));
   useNowAndNextWindow(useMemo(() => (kind === 'channel' ? [uuid] : []), [kind, uuid]));
@@ -42,7 +47,9 @@ export function usePlayerSubject({ kind, uuid }: StreamTarget): PlayerSubject {
     const number = formatChannelNumber(channel.number);
     return {
       title: event ? formatTitle(event) : channel.name,
-      origin: event ? formatChannelLabel(channel) : joinDetails(number, t('common:noGuide')),
+      origin: event
+        ? formatChannelLabel(channel)
+        : joinDetails(number, isGuideLoaded && t('noGuide')),
       channel,
       programme: event,
       nextEvent,
@@ -52,5 +59,5 @@ export function usePlayerSubject({ kind, uuid }: StreamTarget): PlayerSubject {
     const origin = joinDetails(recording.channelName, formatDayAndTime(recording.start));
     return { title: formatTitle(recording), origin, recording, programme: recording };
   }
-  return { title: mux?.name ?? t('common:untitled'), origin: mux?.networkName ?? '' };
+  return { title: mux?.name ?? t('untitled'), origin: mux?.networkName ?? '' };
 }
