@@ -15,5 +15,4 @@ export interface StreamProfile {
   uuid: string;
   name: string;
   /** The factory default. The server does not tell when an administrator has chosen another. */
-  isDefault: boolean;
 }

@@ -41,7 +41,7 @@ describe('stream profiles', () => {
   it('selects the default of the server', async () => {
     await renderPlaySheet();
 
-    expect(await screen.findByRole('button', { name: 'pass' })).toBeSelected();
+    expect(await screen.findByRole('button', { name: 'Server default' })).toBeSelected();
   });
 
   it('selects the profile saved with the server', async () => {
@@ -53,7 +53,7 @@ describe('stream profiles', () => {
   it('selects the default when the saved profile no longer exists', async () => {
     await renderPlaySheet({ defaultProfile: 'deleted' });
 
-    expect(await screen.findByRole('button', { name: 'pass' })).toBeSelected();
+    expect(await screen.findByRole('button', { name: 'Server default' })).toBeSelected();
   });
 
   it('passes the chosen profile to the in-app player', async () => {

@@ -24,14 +24,12 @@ export function selectStreamProfiles(state: RootState): StreamProfile[] {
   return state.streamProfiles.items;
 }
 
-/** The profile from the server form while the server still has it, otherwise the server's own. */
+/** The profile from the server form while the server has it. Undefined leaves it to the server. */
 export function selectDefaultProfileName(state: RootState): string | undefined {
   const profiles = selectStreamProfiles(state);
   const savedName = selectActiveServer(state)?.defaultProfile;
-  if (profiles.length === 0 || profiles.some(({ name }) => name === savedName)) {
-    return savedName;
-  }
-  return profiles.find(({ isDefault }) => isDefault)?.name;
+  const isRemoved = profiles.length > 0 && !profiles.some(({ name }) => name === savedName);
+  return isRemoved ? undefined : savedName;
 }
 
 export const selectProfilesDefaultFirst = createSelector(

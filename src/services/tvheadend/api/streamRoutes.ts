@@ -14,9 +14,6 @@ const STREAM_DIRECTORIES = {
   mux: '/stream/mux',
 };
 
-/** The list does not mark the default, which is this one unless an administrator changed it. */
-const FACTORY_DEFAULT_PROFILE = 'pass';
-
 /** 4.0 lists it, but it does not work over HTTP. */
 const HTSP_PROFILE = 'htsp';
 
@@ -48,7 +45,7 @@ export function createStreamRoutes(
 export function parseProfiles(body: string): StreamProfile[] {
   return parseRows(body, profileRowSchema)
     .filter(({ val }) => val !== HTSP_PROFILE)
-    .map(({ key, val }) => ({ uuid: key, name: val, isDefault: val === FACTORY_DEFAULT_PROFILE }));
+    .map(({ key, val }) => ({ uuid: key, name: val }));
 }
 
 function buildTargetPath({ kind, uuid }: StreamTarget): string {
