@@ -29,3 +29,8 @@ export interface Failure {
 export function isConnectionFailure({ kind }: Failure): boolean {
   return kind === 'unreachable' || kind === 'timeout';
 }
+
+/** The server answered, but with an error that can be temporary. */
+export function isResponseFailure({ kind }: Failure): boolean {
+  return kind === 'http' || kind === 'invalidResponse';
+}

@@ -31,8 +31,8 @@ export interface CachedList<Item> {
   received: ActionCreatorWithPayload<FetchedList<Item>>;
   /** Loads the cached copy into the store. */
   restore(): SagaGenerator<void>;
-  /** Replaces the list by the server's. A failure is stored in the state and not thrown. */
-  refresh(): SagaGenerator<void>;
+  /** Replaces the list by the server's. A failure is stored in the state and returned. */
+  refresh(): SagaGenerator<Failure | undefined>;
   /** Writes `list` to the store and the cache. */
   save(list: FetchedList<Item>): SagaGenerator<void>;
 }
@@ -84,13 +84,16 @@ export function createCachedList<Item>(
     yield* callCache(database => database.lists.save(id, name, list));
   }
 
-  function* refresh(): SagaGenerator<void> {
+  function* refresh(): SagaGenerator<Failure | undefined> {
     yield* put(refreshStarted());
     try {
       const items = yield* callServer(fetchItems);
       yield* save({ items, fetchTime: Date.now() });
+      return undefined;
     } catch (error) {
-      yield* put(refreshFailed(yield* convertError(error)));
+      const failure = yield* convertError(error);
+      yield* put(refreshFailed(failure));
+      return failure;
     }
   }
 

@@ -107,7 +107,10 @@ describe('with a database that cannot be written', () => {
 
 it('offers a way back after a render error', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  const { videoEngines } = await renderApp({ server: await startServer(), services: { reportError: jest.fn() } });
+  const { videoEngines } = await renderApp({
+    server: await startServer(),
+    services: { reportError: jest.fn() },
+  });
   videoEngines.system.Surface = videoEngines.vlc.Surface = () => {
     throw new Error('native view failed');
   };

@@ -37,19 +37,34 @@ describe('a saved version 1 database', () => {
 
   it('keeps its media centres', async () => {
     expect(await database.mediaCentres.getAll()).toEqual([
-      { id: 'kodi-1', name: 'Bedroom Kodi', host: 'kodi.example', port: 8080, username: 'kodi', hasPassword: true },
+      {
+        id: 'kodi-1',
+        name: 'Bedroom Kodi',
+        host: 'kodi.example',
+        port: 8080,
+        username: 'kodi',
+        hasPassword: true,
+      },
     ]);
   });
 
   it('keeps its settings', async () => {
     expect(await database.settings.getSettings()).toMatchObject({
-      preferredPlayerId: 'vlc', videoEngine: 'vlc', audioLanguage: 'de', subtitleLanguage: 'en', epgDays: 7, logCap: 1000,
+      preferredPlayerId: 'vlc',
+      videoEngine: 'vlc',
+      audioLanguage: 'de',
+      subtitleLanguage: 'en',
+      epgDays: 7,
+      logCap: 1000,
     });
   });
 
   it('keeps the preferences of a server', async () => {
     expect(await database.settings.getServerPreferences('server-1')).toMatchObject({
-      favouriteChannelUuids: ['channel-1'], recentChannelUuids: ['channel-1'], recentSearches: ['news'], videoEngine: 'vlc',
+      favouriteChannelUuids: ['channel-1'],
+      recentChannelUuids: ['channel-1'],
+      recentSearches: ['news'],
+      videoEngine: 'vlc',
     });
   });
 

@@ -1,5 +1,7 @@
 import { all, call, type SagaGenerator } from 'typed-redux-saga';
 
+import type { Failure } from '@/models/failure';
+
 import { keepRefreshed } from '../connection/keepRefreshed';
 import { appForegrounded } from '../lifecycle/slice';
 import { channelList, channelsRefreshRequested, tagList } from './slice';
@@ -9,6 +11,7 @@ export function* watchChannels(): SagaGenerator<void> {
   yield* keepRefreshed(refreshChannels, [channelsRefreshRequested, appForegrounded]);
 }
 
-function* refreshChannels(): SagaGenerator<void> {
-  yield* all([call(channelList.refresh), call(tagList.refresh)]);
+function* refreshChannels(): SagaGenerator<Failure | undefined> {
+  const failures = yield* all([call(channelList.refresh), call(tagList.refresh)]);
+  return failures.find(Boolean);
 }

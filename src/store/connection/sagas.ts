@@ -1,10 +1,6 @@
 import { delay, put, race, type SagaGenerator, select, take, takeEvery } from 'typed-redux-saga';
 
-import {
-  FIRST_RECONNECT_DELAY_MS,
-  MAX_RECONNECT_DELAY_MS,
-  STABLE_CONNECTION_MS,
-} from '@/configs/connection';
+import { STABLE_CONNECTION_MS } from '@/configs/connection';
 import type { Failure } from '@/models/failure';
 
 import { getActiveClient, getServices } from '../context';
@@ -13,20 +9,19 @@ import { selectIsForeground } from '../lifecycle/selectors';
 import { appForegrounded } from '../lifecycle/slice';
 import { getActiveServer } from '../servers/getActiveServer';
 import { convertError } from './callServer';
+import { calculateRetryDelayMs } from './retryDelay';
 import { connectionFailed, reconnectRequested, serverConnected } from './slice';
 
 /** Keeps the active server connected. Every connection detects the version and rights again. */
 export function* maintainConnection(): SagaGenerator<void> {
   yield* takeEvery([serverConnected, connectionFailed], saveServerStatus);
-  let retryDelayMs = FIRST_RECONNECT_DELAY_MS;
+  let failureCount = 0;
   while (true) {
     const startTime = Date.now();
     const failure = yield* connectUntilFailure();
-    if (Date.now() - startTime > STABLE_CONNECTION_MS) {
-      retryDelayMs = FIRST_RECONNECT_DELAY_MS;
-    }
-    yield* waitForRetry(failure, retryDelayMs);
-    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RECONNECT_DELAY_MS);
+    const wasStable = Date.now() - startTime > STABLE_CONNECTION_MS;
+    failureCount = wasStable ? 1 : failureCount + 1;
+    yield* waitForRetry(failure, calculateRetryDelayMs(failureCount));
   }
 }
 

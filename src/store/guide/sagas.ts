@@ -41,8 +41,6 @@ const PRUNE_DELAY_MS = 5000;
  */
 const SCROLL_DEBOUNCE_MS = 150;
 
-const RETRY_DELAY_MS = 15_000;
-
 const RELOAD_ACTIONS = [guideRefreshRequested, appForegrounded];
 
 /** Runs one loader per open window. Moving or closing a window aborts its request. */
@@ -80,23 +78,23 @@ function* runLoader(id: string, areas: GuideArea[], isScrolling: boolean): SagaG
   yield* keepRefreshed(() => pollWindow(id, areas), RELOAD_ACTIONS);
 }
 
-function* pollWindow(id: string, areas: GuideArea[]): SagaGenerator<void> {
+/** Returns the first failure. */
+function* pollWindow(id: string, areas: GuideArea[]): SagaGenerator<Failure> {
   while (true) {
-    const isComplete = yield* refreshWindow(id, areas);
+    const failure = yield* refreshWindow(id, areas);
+    if (failure) {
+      return failure;
+    }
     // A new channel list can add a channel of `areas` that was skipped as unknown.
-    yield* race([
-      delay(isComplete ? GUIDE_MAX_AGE_MS : RETRY_DELAY_MS),
-      take(channelList.received),
-    ]);
+    yield* race([delay(GUIDE_MAX_AGE_MS), take(channelList.received)]);
   }
 }
 
-/** Returns false when a request failed. */
-function* refreshWindow(id: string, areas: GuideArea[]): SagaGenerator<boolean> {
+function* refreshWindow(id: string, areas: GuideArea[]): SagaGenerator<Failure | undefined> {
   const [firstArea, ...laterAreas] = areas;
   const failure = yield* refreshAreas(firstArea ? [firstArea] : []);
   yield* put(guideWindowSettled({ id, failure }));
-  return !failure && !(yield* refreshAreas(laterAreas));
+  return failure ?? (yield* refreshAreas(laterAreas));
 }
 
 /** Stops at the first failure and returns it. */

@@ -1,5 +1,7 @@
 import { call, put, race, type SagaGenerator, select, take } from 'typed-redux-saga';
 
+import type { Failure } from '@/models/failure';
+
 import { keepRefreshed } from '../connection/keepRefreshed';
 import { appForegrounded } from '../lifecycle/slice';
 import { adminRightDenied } from '../status/slice';
@@ -21,12 +23,13 @@ function* loadMuxes(): SagaGenerator<void> {
   yield* keepRefreshed(refreshMuxes, [muxesRefreshRequested, appForegrounded]);
 }
 
-function* refreshMuxes(): SagaGenerator<void> {
+function* refreshMuxes(): SagaGenerator<Failure | undefined> {
   if (!(yield* select(selectCanBrowseMuxes))) {
-    return;
+    return undefined;
   }
-  yield* muxList.refresh();
-  if ((yield* select(selectMuxList)).failure?.kind === 'forbidden') {
+  const failure = yield* muxList.refresh();
+  if (failure?.kind === 'forbidden') {
     yield* put(adminRightDenied());
   }
+  return failure;
 }

@@ -12,6 +12,7 @@ import {
 } from 'typed-redux-saga';
 
 import { RECORDINGS_POLL_INTERVAL_MS, TRANSITION_CHECK_SECONDS } from '@/configs/recordings';
+import type { Failure } from '@/models/failure';
 import { getNextTransitionTime } from '@/models/recording';
 
 import { selectChannelList } from '../channels/selectors';
@@ -46,16 +47,17 @@ export function* watchRecordings(): SagaGenerator<void> {
   yield* keepRefreshed(refreshRecordings, [recordingsRefreshRequested, appForegrounded]);
 }
 
-function* refreshRecordings(): SagaGenerator<void> {
+function* refreshRecordings(): SagaGenerator<Failure | undefined> {
   // The recordings can be the larger response, and would delay the first screen.
   while (yield* select(selectIsFirstChannelListPending)) {
     yield* take('*');
   }
   const previousByUuid = yield* select(selectRecordingsByUuid);
-  yield* all([call(recordingList.refresh), call(seriesRuleList.refresh)]);
+  const failures = yield* all([call(recordingList.refresh), call(seriesRuleList.refresh)]);
   if (yield* select(selectCanRecord)) {
     yield* discardOutdatedWatchStates(previousByUuid);
   }
+  return failures.find(Boolean);
 }
 
 function* pollWhileFocused(): SagaGenerator<void> {

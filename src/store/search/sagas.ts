@@ -12,8 +12,10 @@ import {
 } from 'typed-redux-saga';
 
 import type { EventQuery } from '@/models/eventQuery';
+import type { Failure } from '@/models/failure';
 
 import { convertError } from '../connection/callServer';
+import { retryResponseFailures } from '../connection/keepRefreshed';
 import { serverConnected } from '../connection/slice';
 import { appForegrounded } from '../lifecycle/slice';
 import { runEventQuery } from './runEventQuery';
@@ -42,17 +44,20 @@ function* keepQueryLoaded({ id, query, debounceMs }: QueryRequest): SagaGenerato
   const isRefreshRequest = matchQueryAction(queryRefreshRequested, id);
   yield* delay(debounceMs);
   while (true) {
-    const task = yield* fork(loadQuery, id, query);
+    const task = yield* fork(retryResponseFailures, () => loadQuery(id, query));
     yield* take([isRefreshRequest, serverConnected.type, appForegrounded.type]);
     yield* cancel(task);
   }
 }
 
-function* loadQuery(id: string, query: EventQuery): SagaGenerator<void> {
+function* loadQuery(id: string, query: EventQuery): SagaGenerator<Failure | undefined> {
   try {
     yield* put(querySucceeded({ id, result: yield* runEventQuery(query) }));
+    return undefined;
   } catch (error) {
-    yield* put(queryFailed({ id, query, failure: yield* convertError(error) }));
+    const failure = yield* convertError(error);
+    yield* put(queryFailed({ id, query, failure }));
+    return failure;
   }
 }
 

@@ -1,10 +1,10 @@
 import type { ActionCreatorWithPayload } from '@reduxjs/toolkit';
 import { call, delay, put, race, type SagaGenerator, select, take } from 'typed-redux-saga';
 
-import { FIRST_POLL_RETRY_DELAY_MS, MAX_POLL_RETRY_DELAY_MS } from '@/configs/status';
 import type { Failure } from '@/models/failure';
 
 import { convertError } from '../connection/callServer';
+import { calculateRetryDelayMs } from '../connection/retryDelay';
 import type { RootState } from '../rootReducer';
 import { adminRightDenied, statusRefreshRequested } from './slice';
 
@@ -53,13 +53,8 @@ function* repeatRequest({ request, intervalMs, failed }: Poll): SagaGenerator<vo
         yield* put(failed(failure));
       }
     }
-    const delayMs = Math.max(intervalMs, calculateRetryDelayMs(failureCount));
+    const delayMs =
+      failureCount === 0 ? intervalMs : Math.max(intervalMs, calculateRetryDelayMs(failureCount));
     yield* race([delay(delayMs), take(statusRefreshRequested)]);
   }
-}
-
-function calculateRetryDelayMs(failureCount: number): number {
-  return failureCount === 0
-    ? 0
-    : Math.min(FIRST_POLL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_POLL_RETRY_DELAY_MS);
 }
