@@ -64,12 +64,12 @@ describe.each(API_FIXTURE_VERSIONS)('responses of %s', version => {
     ['finished', { title: 'Über Complete', status: 'completed', fileExtension: 'ts' }],
     ['failed', { title: 'In The Past', status: 'missed', failureCause: 'missed' }],
     ['failed', { title: 'To Cancel', status: 'failed', failureCause: 'aborted' }],
-  ])('reads an entry of grid_%s as %j', (grid, expected) => {
-    expect(readRecordings(version, grid)).toContainEqual(expect.objectContaining(expected));
+  ])('reads an entry of grid_%s as %j', async (grid, expected) => {
+    expect(await readRecordings(version, grid)).toContainEqual(expect.objectContaining(expected));
   });
 
-  it('counts the warm-up time as tuner time but not as padding', () => {
-    const [recording] = readRecordings(version, 'finished');
+  it('counts the warm-up time as tuner time but not as padding', async () => {
+    const [recording] = await readRecordings(version, 'finished');
 
     expect(recording?.paddedRange.start).toBe(recording!.start - 30);
     expect(recording?.padding).toEqual({ startEarlyMinutes: 0, endLateMinutes: 0 });
@@ -116,8 +116,8 @@ describe('differences between versions', () => {
     ['4.0.10', 'failed'],
     ['4.2.8', 'removed'],
     ['4.3', 'removed'],
-  ])('reads a missing file of %s in grid_%s as a failure', (version, grid) => {
-    expect(readRecordings(version, grid)).toContainEqual(
+  ])('reads a missing file of %s in grid_%s as a failure', async (version, grid) => {
+    expect(await readRecordings(version, grid)).toContainEqual(
       expect.objectContaining({
         title: 'Lost File',
         status: 'failed',
@@ -130,8 +130,8 @@ describe('differences between versions', () => {
     ['4.0.10', undefined],
     ['4.2.8', { positionSeconds: 0, isWatched: false }],
     ['4.3', { positionSeconds: 0, isWatched: false }],
-  ])('reads the watch state of %s as %j', (version, expected) => {
-    expect(readRecordings(version, 'finished')[0]?.watchState).toEqual(expected);
+  ])('reads the watch state of %s as %j', async (version, expected) => {
+    expect((await readRecordings(version, 'finished'))[0]?.watchState).toEqual(expected);
   });
 
   it('reads the unescaped control character of 4.0', () => {
@@ -140,13 +140,13 @@ describe('differences between versions', () => {
     expect(rows).toMatchObject([{ description: 'before after' }]);
   });
 
-  it('finds the cause of a failure whose status text is translated', () => {
+  it('finds the cause of a failure whose status text is translated', async () => {
     const body = readFixture('4.3', 'dvr_grid_failed')
       .replace('Time missed', 'Zeit verpasst')
       .replace('Aborted by user', 'Vom Benutzer abgebrochen');
 
-    const causes = parseRecordings(body, FIXTURE_ADDRESS).map(({ failureCause }) => failureCause);
+    const recordings = await parseRecordings(body, FIXTURE_ADDRESS);
 
-    expect(causes).toEqual(['missed', 'aborted']);
+    expect(recordings.map(({ failureCause }) => failureCause)).toEqual(['missed', 'aborted']);
   });
 });

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Recording, RecordingFailureCause, RecordingPadding } from '@/models/recording';
 import type { ServerAddress } from '@/models/server';
 
+import { convertInBatches } from '../common/batches';
 import type { LinkedSeriesRule } from '../common/DvrGateway';
 import { normalizeEpisode } from '../common/episodes';
 import { getGenreOfCategory } from '../common/genres';
@@ -77,8 +78,10 @@ const configRowSchema = z.object({
   'post-extra-time': optionalPositiveNumber,
 });
 
-export function parseRecordings(body: string, address: ServerAddress): Recording[] {
-  return convertEntryRows(parseRows(body, entryRowSchema), address);
+export async function parseRecordings(body: string, address: ServerAddress): Promise<Recording[]> {
+  return convertInBatches(parseEntries(body), rows =>
+    convertEntryRows(selectValidRows(rows, entryRowSchema), address),
+  );
 }
 
 /** Parses the response of `idnode/load`. */
