@@ -1,7 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import FlashMessage, { type MessageComponentProps, showMessage } from 'react-native-flash-message';
+import FlashMessage, {
+  hideMessage,
+  type MessageComponentProps,
+  showMessage,
+} from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReduceMotion } from '@/hooks/useReduceMotion';
@@ -55,7 +59,14 @@ export function ToastHost(): ReactNode {
     t('playSheet:castFailed.message'),
   );
 
-  return <FlashMessage position="top" animated={!isMotionReduced} MessageComponent={ToastView} />;
+  return (
+    <FlashMessage
+      position="top"
+      autoHide={false}
+      animated={!isMotionReduced}
+      MessageComponent={ToastView}
+    />
+  );
 }
 
 /** Shows the toast each time `failureCount` increases. */
@@ -67,10 +78,18 @@ function useErrorToast(failureCount: number, title: string, message: string): vo
   }, [failureCount, title, message]);
 }
 
-function ToastView({ message: { type, message, description } }: MessageComponentProps): ReactNode {
+function ToastView({ message: toast }: MessageComponentProps): ReactNode {
+  const { type, message, description } = toast;
   const insets = useSafeAreaInsets();
   const tone =
     type === 'danger' ? 'error' : type === 'success' || type === 'warning' ? type : 'info';
+
+  // The library's own auto-hide timer starts after the animation, which can end after the unmount.
+  useEffect(() => {
+    const timer = setTimeout(hideMessage, toast.duration);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
   return (
     <View style={[styles.container, { paddingTop: insets.top + spacing.sm }]}>
       <Notice tone={tone} title={message} message={description} style={styles.toast} />

@@ -1,7 +1,6 @@
 import type { StandInServer } from '@test/standInServer';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus, Dimensions, RefreshControl } from 'react-native';
-import { hideMessage } from 'react-native-flash-message';
 
 import { App } from '@/App';
 import type { AppServices } from '@/services/AppServices';
@@ -57,10 +56,6 @@ export async function launchApp(device: TestDevice, window = PHONE_WINDOW): Prom
   function quit(): void {
     if (isRunning) {
       isRunning = false;
-      // The auto-hide timer of a toast would otherwise start after the unmount. The first call
-      // also renders a toast that is still pending, which the second one hides.
-      act(() => hideMessage());
-      act(() => hideMessage());
       view.unmount();
       runtime.stop();
     }
