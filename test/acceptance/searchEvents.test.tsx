@@ -189,6 +189,15 @@ describe('before typing', () => {
     ).toBeOnTheScreen();
   });
 
+  it('opens a running event without a title', async () => {
+    await renderApp({ server: await startServer([{ ...createRunningNews(), title: '' }]) });
+    await openTab('Search');
+
+    await press(/^Untitled programme · /);
+
+    expect(await screen.findByRole('heading', { name: 'Untitled programme' })).toBeOnTheScreen();
+  });
+
   it('replaces a running event when it ends', async () => {
     const server = await startServer([createRunningNews()]);
     const { runtime } = await renderApp({ server });
@@ -227,13 +236,13 @@ describe('before typing', () => {
 });
 
 describe('offline', () => {
-  async function searchOffline() {
+  async function searchOffline(title = 'Evening News', text = 'news') {
     const lateNews = { title: 'Late News', start: getNowSeconds() + 5 * SECONDS_PER_DAY };
-    const server = await startServer([createRunningNews(), lateNews]);
+    const server = await startServer([{ ...createRunningNews(), title }, lateNews]);
     await renderApp({ server });
-    await screen.findByText('Evening News');
+    await screen.findByText(title);
     server.configure({ isOff: true });
-    await searchFor('news');
+    await searchFor(text);
     await screen.findByText('1 result from the titles saved on this device');
     return server;
   }
@@ -243,6 +252,14 @@ describe('offline', () => {
 
     expect(screen.getByRole('button', { name: /^Evening News · / })).toBeOnTheScreen();
     expect(screen.getByText(/^Showing the list from/)).toBeOnTheScreen();
+  });
+
+  it('finds a cached title with markup and SQL as typed', async () => {
+    const title = "<b>x</b> %s {{count}} '); --";
+
+    await searchOffline(title, "%s {{count}} '); --");
+
+    expect(screen.getByText(title)).toBeOnTheScreen();
   });
 
   it('searches the whole guide when the server returns', async () => {
