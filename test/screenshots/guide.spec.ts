@@ -13,7 +13,7 @@ async function openGuideTab(page: Page): Promise<void> {
 
 async function openLoadedGuide(page: Page): Promise<void> {
   await openGuideTab(page);
-  await page.getByRole('button', { name: /^Under Northern Skies, 20:00/ }).waitFor();
+  await page.getByRole('button', { name: /^Bedtime Stories, 20:45/ }).waitFor();
 }
 
 async function scrollGuide(page: Page, left: number, top: number): Promise<void> {

@@ -10,7 +10,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { type Channel, formatChannelLabel, formatChannelNumber } from '@/models/channel';
 import { selectEventAt } from '@/store/guide/selectors';
 import { selectNowSeconds } from '@/store/lifecycle/selectors';
-import { fontFamilies } from '@/themes';
+import { fontFamilies, spacing } from '@/themes';
 import { formatTitle } from '@/utils/formatters';
 
 import { CELL_SPACING, MAX_WIDTH_SCALE } from './geometry';
@@ -81,7 +81,8 @@ const ChannelIdentity = memo(function ChannelIdentity({
       ) : (
         <AppText
           variant="tabLabel"
-          numberOfLines={2}
+          // A second line would break a single word in the middle.
+          numberOfLines={channel.name.includes(' ') ? 2 : 1}
           maxFontSizeMultiplier={MAX_WIDTH_SCALE}
           style={styles.name}
         >
@@ -104,7 +105,8 @@ const styles = StyleSheet.create({
     right: CELL_SPACING,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 2,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.xs - CELL_SPACING,
   },
   // A logo has a margin of its own.
   logo: { marginVertical: -3 },
@@ -112,8 +114,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     marginBottom: 2,
     fontFamily: fontFamilies.bold,
-    fontSize: 12,
-    lineHeight: 15,
     textAlign: 'center',
   },
 });

@@ -45,7 +45,7 @@ export const EventCell = memo(function EventCell({
   hitSlopRight,
 }: EventCellProps): ReactNode {
   const { t } = useTranslation();
-  const { formatTime, formatTimeRange } = useFormatters();
+  const { formatShortDay, formatTime, formatTimeRange } = useFormatters();
   const { geometry, onEventPress } = useGrid();
   const { watchChannel } = useGuideNavigation();
   const phase = useAppSelector(state => getEventPhase(event, selectNowSeconds(state)));
@@ -59,7 +59,7 @@ export const EventCell = memo(function EventCell({
     title,
     timeRange,
     channelName,
-    isRunning && t('live'),
+    isRunning ? t('live') : formatShortDay(event.start),
     recordingStatus && t(recordingStatus === 'recording' ? 'recording' : 'scheduled'),
   ];
   const titleColor = phase === 'ended' ? 'textMuted' : 'text';

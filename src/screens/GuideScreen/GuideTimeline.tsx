@@ -23,6 +23,9 @@ import { useGuideGeometry } from './useGuideGeometry';
 import { useGuideScroll } from './useGuideScroll';
 import { useViewportGuide } from './useViewportGuide';
 
+/** Sizes the grid until its first layout, so that the first request does not wait for it. */
+const ESTIMATED_BARS_HEIGHT = 240;
+
 interface GuideTimelineProps {
   channels: Channel[];
   selectedEvent?: EpgEvent;
@@ -39,7 +42,10 @@ export function GuideTimeline({
 }: GuideTimelineProps): ReactNode {
   const window = useWindowDimensions();
   const [measuredSize, setMeasuredSize] = useState<Size>();
-  const size = measuredSize ?? window;
+  const size = measuredSize ?? {
+    width: window.width,
+    height: window.height - ESTIMATED_BARS_HEIGHT,
+  };
   const geometry = useGuideGeometry();
   const scroll = useGuideScroll(geometry);
   const { scrollToTime, scrollToFirstRow } = scroll;

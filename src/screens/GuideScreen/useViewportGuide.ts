@@ -29,7 +29,7 @@ export function useViewportGuide(
   const areas = listViewportAreas(channels, viewport, { start, stop: timeline.stop });
   const { isLoading, failure } = useGuideWindow(areas);
   const isOffline = useAppSelector(selectIsOffline);
-  const canLoad = !isOffline && !failure;
+  const canLoad = !isOffline && (isLoading || !failure);
   const fetchTime = useAppSelector(state =>
     isOffline || failure ? selectAreaFetchTime(state, areas[0]) : undefined,
   );

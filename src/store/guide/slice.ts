@@ -32,7 +32,13 @@ export const guideSlice = createSlice({
   initialState: (): GuideState => ({ windows: {}, channels: {}, invalidationTime: Date.now() }),
   reducers: {
     guideWindowOpened(state, { payload }: PayloadAction<{ id: string; areas: GuideArea[] }>) {
-      state.windows[payload.id] = { areas: payload.areas, isLoading: true };
+      // A failure outlasts a small move. Its banner resizes the list, which itself moves the window.
+      const previousWindow = state.windows[payload.id];
+      const hasCommonChannel = previousWindow?.areas[0]?.channelUuids.some(uuid =>
+        payload.areas[0]?.channelUuids.includes(uuid),
+      );
+      const failure = hasCommonChannel ? previousWindow?.failure : undefined;
+      state.windows[payload.id] = { areas: payload.areas, isLoading: true, failure };
       evictUnusedBlocks(state);
     },
     guideWindowClosed(state, { payload }: PayloadAction<{ id: string }>) {
