@@ -16,6 +16,7 @@ import { getNowSeconds } from '@/utils/time';
 
 import { type RecordingControl, useEventRecording } from './useEventRecording';
 import { useFormatters } from './useFormatters';
+import { useOverlapCheck } from './useOverlapCheck';
 import { useRecordingRemoval } from './useRecordingRemoval';
 import { useSagaCommand } from './useSagaCommand';
 import { useAppSelector } from './useStore';
@@ -37,6 +38,7 @@ function useManualRecording(channel: Channel): RecordingControl {
   );
   const isDisabled = useAppSelector(selectIsOffline);
   const recording = useAppSelector(state => selectChannelRecording(state, channel.uuid));
+  const overlapCheck = useOverlapCheck();
   const record = useSagaCommand(recordChannel);
   const removal = useRecordingRemoval();
 
@@ -59,13 +61,16 @@ function useManualRecording(channel: Channel): RecordingControl {
     if (durationSeconds === undefined) {
       return;
     }
-    const result = await record.run(channel, durationSeconds);
-    if (result.status === 'succeeded') {
+    const start = getNowSeconds();
+    const stop = start + durationSeconds;
+    const planned = { channelUuid: channel.uuid, title: channel.name, start, stop };
+    const result = (await overlapCheck.confirmAiring(planned)) && (await record.run(planned));
+    if (result?.status === 'succeeded') {
       const message = joinDetails(channel.name, formatEnd(result.value.stop));
       showToast({ tone: 'success', title: t('record.started'), message });
     }
   }
 
-  const isPending = record.isPending || removal.isPending;
+  const isPending = overlapCheck.isPending || record.isPending || removal.isPending;
   return { recording, isAvailable, isDisabled, isPending, toggle };
 }

@@ -45,6 +45,13 @@ export interface Recording extends TimeRange {
   watchState?: WatchState;
 }
 
+/** An event, or the time of a manual recording, which has no `eventId`. */
+export interface PlannedRecording extends TimeRange {
+  channelUuid: string;
+  title: string;
+  eventId?: number;
+}
+
 export interface SeriesRule {
   uuid: string;
   /** For display: not a regular expression. */
@@ -60,7 +67,7 @@ export function isUpcoming({ status }: Recording): boolean {
 
 export const UNWATCHED: WatchState = { positionSeconds: 0, isWatched: false };
 
-export type WatchStatus = 'new' | 'started' | 'watched';
+type WatchStatus = 'new' | 'started' | 'watched';
 
 /** The position decides first, because the server counts a play as soon as the file is opened. */
 export function getWatchStatus({ positionSeconds, isWatched }: WatchState): WatchStatus {
@@ -81,10 +88,11 @@ export function getRecordedSeconds({ paddedRange }: Recording): number {
 }
 
 /** Servers before 4.0 give no event id, and a reloaded guide has new ones. */
-export function isRecordingOfEvent(recording: Recording, event: EpgEvent): boolean {
+export function isRecordingOfEvent(recording: Recording, event: PlannedRecording): boolean {
+  const hasSameId = event.eventId !== undefined && recording.eventId === event.eventId;
   return (
     recording.channelUuid === event.channelUuid &&
-    ((recording.eventId === event.eventId && isOverlapping(recording, event)) ||
+    ((hasSameId && isOverlapping(recording, event)) ||
       (recording.start === event.start && recording.stop === event.stop))
   );
 }

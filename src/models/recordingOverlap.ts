@@ -1,7 +1,14 @@
 import { SECONDS_PER_MINUTE } from '@/configs/time';
 
 import { compareByStart, type EpgEvent, isOverlapping, type TimeRange } from './epgEvent';
-import { isRecordingOfEvent, type Recording, type RecordingPadding } from './recording';
+import {
+  isRecordingOfEvent,
+  type PlannedRecording,
+  type Recording,
+  type RecordingPadding,
+} from './recording';
+
+type Episode = Pick<EpgEvent, 'title' | 'episode' | 'subtitle'>;
 
 export interface RecordingSchedule {
   upcomingRecordings: Recording[];
@@ -13,7 +20,7 @@ export interface RecordingSchedule {
  * Returns the recordings that would run at the same time as one of `event`, sorted by start.
  * It does not use `paddedRange`, whose warm-up time makes all consecutive programmes overlap.
  */
-export function findOverlaps(event: EpgEvent, schedule: RecordingSchedule): Recording[] {
+export function findOverlaps(event: PlannedRecording, schedule: RecordingSchedule): Recording[] {
   const eventRange = applyPadding(event, schedule.defaultPadding);
   return schedule.upcomingRecordings
     .filter(recording => !isRecordingOfEvent(recording, event))
@@ -23,7 +30,7 @@ export function findOverlaps(event: EpgEvent, schedule: RecordingSchedule): Reco
 
 /** Returns the first of `airings` that repeats `event`, is not scheduled and overlaps nothing. */
 export function findFreeAiring(
-  event: EpgEvent,
+  event: Episode,
   airings: EpgEvent[],
   schedule: RecordingSchedule,
 ): EpgEvent | undefined {
@@ -34,8 +41,6 @@ export function findFreeAiring(
       findOverlaps(airing, schedule).length === 0,
   );
 }
-
-type Episode = Pick<EpgEvent, 'episode' | 'subtitle'>;
 
 /** False when the guide has too little data to tell. */
 export function isDifferentEpisode(first: Episode, second: Episode): boolean {

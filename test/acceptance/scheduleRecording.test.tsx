@@ -162,6 +162,17 @@ describe('Record now', () => {
     expect(await screen.findByRole('button', { name: 'Stop recording' })).toBeOnTheScreen();
   });
 
+  it('shows the overlap notice for a chosen duration', async () => {
+    const recordings = [createRecordingOfEvent(rivalEvent)];
+    await renderApp({ server: await startServer({ events: [], recordings }) });
+    await press(/^1\s+Aurora One/);
+
+    await press('Record now');
+    await press('2 h');
+
+    expect(await screen.findByText('Overlaps another recording')).toBeOnTheScreen();
+  });
+
   it('asks for a duration on a channel without guide data', async () => {
     const server = await startServer({ events: [] });
     await renderApp({ server });

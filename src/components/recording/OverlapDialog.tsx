@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import type { EpgEvent } from '@/models/epgEvent';
-import type { Recording } from '@/models/recording';
+import type { PlannedRecording, Recording } from '@/models/recording';
 import { selectChannel } from '@/store/channels/selectors';
 import type { OverlapCheck } from '@/store/recordings/checkOverlaps';
 import { colors, sizes, spacing } from '@/themes';
@@ -20,19 +20,19 @@ import { ListRow } from '../ListRow';
 import { RecordingIndicator } from '../RecordingIndicator';
 import { SectionLabel } from '../SectionLabel';
 
-interface OverlapDialogProps {
-  event: EpgEvent;
+interface OverlapDialogProps<Planned> {
+  event: Planned;
   check: OverlapCheck;
   /** Receives the airing to record. */
-  onClose: (airing?: EpgEvent) => void;
+  onClose: (airing?: Planned | EpgEvent) => void;
 }
 
 /** Informs and does not block, because the app cannot know how many tuners are free. */
-export function OverlapDialog({
+export function OverlapDialog<Planned extends PlannedRecording>({
   event,
   check: { overlaps, freeAiring },
   onClose,
-}: OverlapDialogProps): ReactNode {
+}: OverlapDialogProps<Planned>): ReactNode {
   const { t } = useTranslation('recordings');
   const { formatTimeRange } = useFormatters();
   return (

@@ -2,7 +2,7 @@ import type { SagaGenerator } from 'typed-redux-saga';
 
 import type { EpgEvent } from '@/models/epgEvent';
 import { listOtherAirings } from '@/models/otherAirings';
-import { isRecordingOfEvent, type Recording } from '@/models/recording';
+import { isRecordingOfEvent, type PlannedRecording, type Recording } from '@/models/recording';
 import { findFreeAiring, findOverlaps, type RecordingSchedule } from '@/models/recordingOverlap';
 import { getNowSeconds } from '@/utils/time';
 
@@ -16,7 +16,10 @@ export interface OverlapCheck {
 }
 
 /** `movedUuid` is an entry that `event` is going to replace. */
-export function* checkOverlaps(event: EpgEvent, movedUuid?: string): SagaGenerator<OverlapCheck> {
+export function* checkOverlaps(
+  event: PlannedRecording,
+  movedUuid?: string,
+): SagaGenerator<OverlapCheck> {
   const [recordings, defaultPadding] = yield* callServer((client, signal) =>
     Promise.all([
       client.recordings.getUpcomingRecordings(signal),
@@ -27,8 +30,8 @@ export function* checkOverlaps(event: EpgEvent, movedUuid?: string): SagaGenerat
   const schedule = { upcomingRecordings, defaultPadding };
   const isScheduled = upcomingRecordings.some(recording => isRecordingOfEvent(recording, event));
   const overlaps = isScheduled ? [] : findOverlaps(event, schedule);
-  // A user who moves a recording is already choosing among its airings.
-  if (overlaps.length === 0 || movedUuid !== undefined) {
+  // A manual recording has no airings, and a user who moves one is already choosing among them.
+  if (overlaps.length === 0 || event.eventId === undefined || movedUuid !== undefined) {
     return { overlaps };
   }
   return { overlaps, freeAiring: yield* suggestAiring(event, schedule) };
@@ -36,7 +39,7 @@ export function* checkOverlaps(event: EpgEvent, movedUuid?: string): SagaGenerat
 
 /** The notice is complete without a suggestion, so a failed search gives none. */
 function* suggestAiring(
-  event: EpgEvent,
+  event: PlannedRecording,
   schedule: RecordingSchedule,
 ): SagaGenerator<EpgEvent | undefined> {
   try {

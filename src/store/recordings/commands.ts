@@ -1,13 +1,11 @@
 import isEqual from 'fast-deep-equal';
 import { put, type SagaGenerator, select } from 'typed-redux-saga';
 
-import type { Channel } from '@/models/channel';
 import type { EpgEvent } from '@/models/epgEvent';
 import type { Failure } from '@/models/failure';
 import { countScheduledByRule, type Recording, type RecordingPadding } from '@/models/recording';
 import { isServerError } from '@/services/tvheadend/ServerError';
-import type { RecordingClient } from '@/services/tvheadend/TvServerClient';
-import { getNowSeconds } from '@/utils/time';
+import type { ManualRecording, RecordingClient } from '@/services/tvheadend/TvServerClient';
 
 import { callServer, convertError } from '../connection/callServer';
 import { guideRefreshRequested } from '../guide/slice';
@@ -20,15 +18,8 @@ export function* recordEvent(event: EpgEvent): SagaGenerator<Recording> {
   return yield* changeRecording((client, signal) => client.recordEvent(event, signal));
 }
 
-export function* recordChannel(
-  channel: Channel,
-  durationSeconds: number,
-): SagaGenerator<Recording> {
-  const start = getNowSeconds();
-  const stop = start + durationSeconds;
-  return yield* changeRecording((client, signal) =>
-    client.recordChannel({ channelUuid: channel.uuid, title: channel.name, start, stop }, signal),
-  );
+export function* recordChannel(manual: ManualRecording): SagaGenerator<Recording> {
+  return yield* changeRecording((client, signal) => client.recordChannel(manual, signal));
 }
 
 export function* stopRecording(uuid: string): SagaGenerator<Recording> {
@@ -50,7 +41,7 @@ export function* deleteRecording(uuid: string): SagaGenerator<void> {
   yield* storeRecording(uuid, undefined);
 }
 
-export interface MoveResult {
+interface MoveResult {
   recording: Recording;
   /** Set when the new entry exists but the old one could not be cancelled. */
   cancelFailure?: Failure;
