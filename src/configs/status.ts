@@ -1,7 +1,4 @@
 export const ACTIVITY_POLL_INTERVAL_MS = 2000;
 
-/** The server measures its disk space at this interval. */
-export const DISK_SPACE_POLL_INTERVAL_MS = 15_000;
-
 /** The server queues lines between two polls, so a busy log arrives in a few batches a second. */
 export const LOG_POLL_INTERVAL_MS = 200;

@@ -16,7 +16,7 @@ export interface LogLine {
 const TIMESTAMP_PATTERN = /^(?:\d{4}-\d\d-\d\d|\S+ +\d\d?) (\d\d:\d\d:\d\d)(?:\.\d+)? +/;
 const SUBSYSTEM_PATTERN = /^([\w/-]+): /;
 const PROBLEM_PATTERN =
-  /\b(error|fail(ed|ure)?|unable|cannot|invalid|denied|weak|timeout|timed out|no free|no input)\b/i;
+  /\b(errors?|fail(ed|ure)?|unable|cannot|invalid|denied|weak|timeout|timed out|no free|no input)\b/i;
 
 export function parseLogLine(text: string, id: number): LogLine {
   const time = TIMESTAMP_PATTERN.exec(text)?.[1];

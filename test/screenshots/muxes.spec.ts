@@ -29,7 +29,7 @@ defineScenario(
   { selectData: () => generateData({ channelCount: 1, dayCount: 1, muxCount: 3000 }) },
   async ({ page }) => {
     await openMuxes(page);
-    await page.getByRole('button', { expanded: false }).last().click();
+    await page.getByRole('button', { expanded: false }).nth(2).click();
   },
 );
 

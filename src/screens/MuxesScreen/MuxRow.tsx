@@ -41,7 +41,7 @@ export const MuxRow = memo(function MuxRow({
   const { uuid, isEnabled, scanState, scanResult, serviceCount } = mux;
   const caption = joinDetails(
     scanState !== 'idle' && t(`scanStates.${scanState}`),
-    t(`scanResults.${scanResult}`),
+    (scanState === 'idle' || scanResult !== 'none') && t(`scanResults.${scanResult}`),
     mux.deliverySystem,
     serviceCount ? t('serviceCount', { count: serviceCount }) : undefined,
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { FailureState } from '@/components/EmptyState';
+import { EmptyState, FailureState } from '@/components/EmptyState';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsOffline } from '@/store/connection/selectors';
 import { selectCanBrowseMuxes } from '@/store/muxes/selectors';
@@ -16,7 +16,6 @@ import {
 
 import { MissingAdminRight } from './MissingAdminRight';
 import { SectionHeader } from './SectionHeader';
-import { SectionMessage } from './SectionMessage';
 import { SubscriptionList } from './SubscriptionList';
 import { TunerList } from './TunerList';
 
@@ -38,7 +37,7 @@ export function ActivitySections({ onRetry }: { onRetry: () => void }): ReactNod
   function renderContent(): ReactNode {
     if (!activity && isOffline) {
       return (
-        <SectionMessage icon="wifi-off" title={t('offline.title')} message={t('offline.message')} />
+        <EmptyState icon="wifi-off" title={t('offline.title')} message={t('offline.message')} />
       );
     }
     if (!activity && failure) {
@@ -59,16 +58,18 @@ export function ActivitySections({ onRetry }: { onRetry: () => void }): ReactNod
 
   return (
     <>
-      <SectionHeader title={t('tuners.title')}>
-        {canBrowseMuxes && (
-          <Button
-            isSmall
-            icon="radio-tower"
-            title={t('tuners.muxes')}
-            onPress={() => navigation.navigate('Muxes')}
-          />
-        )}
-      </SectionHeader>
+      {(areRightsKnown || !isOffline) && (
+        <SectionHeader title={t('tuners.title')}>
+          {canBrowseMuxes && (
+            <Button
+              isSmall
+              icon="radio-tower"
+              title={t('tuners.muxes')}
+              onPress={() => navigation.navigate('Muxes')}
+            />
+          )}
+        </SectionHeader>
+      )}
       {renderContent()}
     </>
   );

@@ -5,20 +5,30 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { ProgressBar } from '@/components/ProgressBar';
+import { SkeletonBlock } from '@/components/SkeletonRows';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import type { DiskSpace } from '@/models/serverStatus';
 import { selectActiveServer } from '@/store/servers/selectors';
-import { selectDiskSpace } from '@/store/status/selectors';
+import { selectDiskSpace, selectIsDiskSpacePending } from '@/store/status/selectors';
 import { colors, sizes, spacing } from '@/themes';
 
 const ALMOST_FULL_FRACTION = 0.95;
+const SKELETON_HEIGHT = 91;
 
 /** The disk space where the server reports it, and the server's version. */
 export function ServerSummary(): ReactNode {
   const { t } = useTranslation('status');
   const server = useAppSelector(selectActiveServer);
   const diskSpace = useAppSelector(selectDiskSpace);
+  const isDiskSpacePending = useAppSelector(selectIsDiskSpacePending);
+  if (isDiskSpacePending) {
+    return (
+      <View style={styles.skeleton}>
+        <SkeletonBlock height={SKELETON_HEIGHT} />
+      </View>
+    );
+  }
   if (!server?.info) {
     return null;
   }
@@ -86,6 +96,7 @@ function DiskSummary({
 }
 
 const styles = StyleSheet.create({
+  skeleton: { marginHorizontal: sizes.gutter },
   card: {
     gap: spacing.sm,
     marginHorizontal: sizes.gutter,

@@ -62,6 +62,7 @@ function SubscriptionRow({ subscription }: { subscription: Subscription }): Reac
   );
   const source = joinDetails(
     bitsPerSecond !== undefined && formatBitRate(bitsPerSecond),
+    kind === 'recording' && channelName,
     subscription.username,
     subscription.hostname,
     subscription.client,

@@ -122,10 +122,15 @@ export interface Notifications {
   /** Oldest first, as the server wrote them, with tickets masked. */
   logLines: string[];
   diskSpace?: DiskSpace;
+  /** Oldest first. From 4.0 the server sends each tuned input once a second. */
+  inputUpdates: TunerInput[];
 }
 
 export interface StatusClient {
-  /** Requires admin rights. */
+  /**
+   * Requires admin rights. The request resets the counter behind `bitsPerSecond`, so that value is
+   * too low here and in the next of the `inputUpdates`.
+   */
   getInputs(signal?: AbortSignal): Promise<TunerInput[]>;
   /** Requires admin rights and the `subscriptions` capability. */
   getSubscriptions(signal?: AbortSignal): Promise<Subscription[]>;

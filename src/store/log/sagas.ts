@@ -5,27 +5,24 @@ import { LOG_POLL_INTERVAL_MS } from '@/configs/status';
 import { callServer } from '../connection/callServer';
 import { selectSettings } from '../settings/selectors';
 import { runPoll } from '../status/polling';
-import { diskSpaceReceived } from '../status/slice';
 import { selectLogMailboxId, selectShouldPollLog } from './selectors';
-import { logBatchReceived, logPollFailed } from './slice';
+import { logPollFailed, notificationsReceived } from './slice';
 
+/** The long poll of the log also delivers the disk space and the tuners' measurements. */
 export function* watchLog(): SagaGenerator<void> {
   yield* runPoll({
     selectIsEnabled: selectShouldPollLog,
-    request: fetchLogBatch,
+    request: fetchNotifications,
     intervalMs: LOG_POLL_INTERVAL_MS,
     failed: logPollFailed,
   });
 }
 
-function* fetchLogBatch(): SagaGenerator<void> {
-  const previousMailboxId = yield* select(selectLogMailboxId);
-  const { mailboxId, logLines, diskSpace } = yield* callServer(({ status }, signal) =>
-    status.pollNotifications(previousMailboxId, signal),
+function* fetchNotifications(): SagaGenerator<void> {
+  const mailboxId = yield* select(selectLogMailboxId);
+  const notifications = yield* callServer(({ status }, signal) =>
+    status.pollNotifications(mailboxId, signal),
   );
-  if (diskSpace) {
-    yield* put(diskSpaceReceived(diskSpace));
-  }
   const { logCap } = yield* select(selectSettings);
-  yield* put(logBatchReceived({ mailboxId, texts: logLines, logCap }));
+  yield* put(notificationsReceived({ ...notifications, logCap }));
 }

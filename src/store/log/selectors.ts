@@ -2,7 +2,7 @@ import type { Failure } from '@/models/failure';
 import { countNewerLines, type LogLine } from '@/models/logLine';
 
 import type { RootState } from '../rootReducer';
-import { selectHasCapability } from '../servers/selectors';
+import { selectCanRecord, selectHasCapability } from '../servers/selectors';
 import { selectCanPoll, selectHasAdminAccess } from '../status/selectors';
 
 /** Newest first, including the lines that a pause withholds. */
@@ -36,6 +36,8 @@ export function selectCanReadLog(state: RootState): boolean {
   return selectHasAdminAccess(state) || selectHasCapability(state, 'logForAllUsers');
 }
 
+/** A user with only the DVR right receives no lines, but the disk space. */
 export function selectShouldPollLog(state: RootState): boolean {
-  return state.log.viewCount > 0 && selectCanPoll(state) && selectCanReadLog(state);
+  const hasRight = selectCanReadLog(state) || selectCanRecord(state);
+  return hasRight && state.log.viewCount > 0 && selectCanPoll(state);
 }

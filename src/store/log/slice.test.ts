@@ -3,10 +3,10 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { rootReducer, type RootState } from '../rootReducer';
 import { settingsChanged } from '../settings/slice';
 import { selectLogLines, selectShownLogLines, selectWithheldLineCount } from './selectors';
-import { logBatchReceived, logPaused, logResumed } from './slice';
+import { logPaused, logResumed, notificationsReceived } from './slice';
 
-function receiveLines(...texts: string[]) {
-  return logBatchReceived({ mailboxId: 'mailbox', texts, logCap: 3 });
+function receiveLines(...logLines: string[]) {
+  return notificationsReceived({ mailboxId: 'mailbox', logLines, inputUpdates: [], logCap: 3 });
 }
 
 function applyActions(...actions: UnknownAction[]): RootState {

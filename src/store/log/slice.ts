@@ -2,6 +2,7 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Failure } from '@/models/failure';
 import { type LogLine, parseLogLine } from '@/models/logLine';
+import type { Notifications } from '@/services/tvheadend/TvServerClient';
 
 import { serverConnected } from '../connection/slice';
 import { settingsChanged } from '../settings/slice';
@@ -19,10 +20,7 @@ interface LogState {
   failure?: Failure;
 }
 
-interface LogBatch {
-  mailboxId: string;
-  /** Oldest first. */
-  texts: string[];
+interface NotificationBatch extends Notifications {
   logCap: number;
 }
 
@@ -39,14 +37,15 @@ export const logSlice = createSlice({
       // A change of server resets the count before the previous server's screen unmounts.
       state.viewCount = Math.max(state.viewCount - 1, 0);
     },
-    logBatchReceived(state, { payload: { mailboxId, texts, logCap } }: PayloadAction<LogBatch>) {
+    notificationsReceived(state, { payload }: PayloadAction<NotificationBatch>) {
+      const { mailboxId, logLines, logCap } = payload;
       state.mailboxId = mailboxId;
       state.failure = undefined;
-      if (texts.length > 0) {
+      if (logLines.length > 0) {
         // Reading the draft instead would create a proxy for every line.
         const lines = original(state.lines) ?? [];
         const firstId = (lines[0]?.id ?? 0) + 1;
-        const newLines = texts
+        const newLines = logLines
           .slice(-logCap)
           .map((text, index) => parseLogLine(text, firstId + index));
         state.lines = [...newLines.reverse(), ...lines].slice(0, logCap);
@@ -75,5 +74,5 @@ export const logSlice = createSlice({
       }),
 });
 
-export const { logShown, logHidden, logBatchReceived, logPollFailed, logPaused, logResumed } =
+export const { logShown, logHidden, notificationsReceived, logPollFailed, logPaused, logResumed } =
   logSlice.actions;

@@ -1,10 +1,10 @@
 import type { Failure } from '@/models/failure';
 import type { DiskSpace } from '@/models/serverStatus';
 
-import { selectConnectionFailure, selectIsConnecting } from '../connection/selectors';
+import { selectIsConnecting, selectIsOffline } from '../connection/selectors';
 import { selectIsForeground } from '../lifecycle/selectors';
 import type { RootState } from '../rootReducer';
-import { selectIsAdmin } from '../servers/selectors';
+import { selectCanRecord, selectIsAdmin } from '../servers/selectors';
 import type { ServerActivity } from './slice';
 
 export function selectActivity(state: RootState): ServerActivity | undefined {
@@ -19,13 +19,30 @@ export function selectDiskSpace(state: RootState): DiskSpace | undefined {
   return state.status.diskSpace;
 }
 
+/** Only the first response of the long poll tells whether the server reports its disk space. */
+export function selectIsDiskSpacePending(state: RootState): boolean {
+  const { mailboxId, failure } = state.log;
+  return selectCanRecord(state) && !selectIsOffline(state) && !mailboxId && !failure;
+}
+
+/** True when the long poll has updated exactly the tuned inputs since the last activity poll. */
+export function selectAreInputsCurrent({ status }: RootState): boolean {
+  const { activity, updatedInputIds } = status;
+  const tunedInputs = activity?.inputs.filter(input => input.streamName !== undefined) ?? [];
+  return (
+    tunedInputs.length > 0 &&
+    tunedInputs.length === updatedInputIds.length &&
+    tunedInputs.every(input => updatedInputIds.includes(input.id))
+  );
+}
+
 export function selectHasAdminAccess(state: RootState): boolean {
   return selectIsAdmin(state) && !state.status.isAdminRightDenied;
 }
 
 /** Waiting for the connection means that a poll uses the rights of that connection. */
 export function selectCanPoll(state: RootState): boolean {
-  return selectIsForeground(state) && !selectIsConnecting(state) && !selectConnectionFailure(state);
+  return selectIsForeground(state) && !selectIsConnecting(state) && !selectIsOffline(state);
 }
 
 export function selectShouldPollActivity(state: RootState): boolean {

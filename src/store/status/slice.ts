@@ -4,12 +4,18 @@ import type { Failure } from '@/models/failure';
 import type { DiskSpace, Subscription, TunerInput } from '@/models/serverStatus';
 
 import { serverConnected } from '../connection/slice';
+import { notificationsReceived } from '../log/slice';
 
 export interface ServerActivity {
   inputs: TunerInput[];
   subscriptions: Subscription[];
   /** Epoch milliseconds. */
   fetchTime: number;
+}
+
+interface ActivityUpdate extends Omit<ServerActivity, 'inputs'> {
+  /** Absent when the long poll keeps the inputs current. */
+  inputs?: TunerInput[];
 }
 
 interface StatusState {
@@ -19,6 +25,8 @@ interface StatusState {
   isAdminRightDenied: boolean;
   diskSpace?: DiskSpace;
   activity?: ServerActivity;
+  /** The inputs that the long poll has reported since `activity` was received. */
+  updatedInputIds: string[];
   /** Of the last request for `activity`. */
   failure?: Failure;
 }
@@ -27,6 +35,7 @@ const initialState: StatusState = {
   isVisible: false,
   isRefreshing: false,
   isAdminRightDenied: false,
+  updatedInputIds: [],
 };
 
 export const statusSlice = createSlice({
@@ -43,8 +52,9 @@ export const statusSlice = createSlice({
     statusRefreshRequested(state) {
       state.isRefreshing = true;
     },
-    activityReceived(state, { payload }: PayloadAction<ServerActivity>) {
-      state.activity = payload;
+    activityReceived(state, { payload }: PayloadAction<ActivityUpdate>) {
+      state.activity = { ...payload, inputs: payload.inputs ?? state.activity?.inputs ?? [] };
+      state.updatedInputIds = [];
       state.isRefreshing = false;
       state.failure = undefined;
     },
@@ -52,19 +62,30 @@ export const statusSlice = createSlice({
       state.isRefreshing = false;
       state.failure = payload;
     },
-    diskSpaceReceived(state, { payload }: PayloadAction<DiskSpace>) {
-      state.diskSpace = payload;
-    },
     adminRightDenied(state) {
       state.isAdminRightDenied = true;
     },
   },
   extraReducers: builder =>
-    builder.addCase(serverConnected, state => {
-      state.isAdminRightDenied = false;
-      state.failure = undefined;
-    }),
+    builder
+      .addCase(serverConnected, state => {
+        state.isAdminRightDenied = false;
+        state.failure = undefined;
+      })
+      .addCase(notificationsReceived, (state, { payload }) => {
+        state.diskSpace = payload.diskSpace ?? state.diskSpace;
+        payload.inputUpdates.forEach(input => applyInputUpdate(state, input));
+      }),
 });
+
+function applyInputUpdate({ activity, updatedInputIds }: StatusState, update: TunerInput): void {
+  if (!updatedInputIds.includes(update.id)) {
+    updatedInputIds.push(update.id);
+  }
+  if (activity) {
+    activity.inputs = activity.inputs.map(input => (input.id === update.id ? update : input));
+  }
+}
 
 export const {
   statusShown,
@@ -72,6 +93,5 @@ export const {
   statusRefreshRequested,
   activityReceived,
   activityFailed,
-  diskSpaceReceived,
   adminRightDenied,
 } = statusSlice.actions;

@@ -9,6 +9,7 @@ import {
   optionalPositiveNumber,
   optionalText,
   parseRows,
+  selectValidRows,
 } from '../common/responses';
 import { isAtLeast, type Version } from '../common/version';
 
@@ -32,6 +33,8 @@ const inputRowSchema = z.object({
   snr_scale: optionalNumber,
 });
 
+const inputUpdateSchema = inputRowSchema.extend({ notificationClass: z.literal('input_status') });
+
 const muxRowSchema = z.object({
   uuid: z.string().min(1),
   name: optionalText,
@@ -48,14 +51,22 @@ const muxRowSchema = z.object({
 export const MUX_FIELD_LIST = Object.keys(muxRowSchema.shape).join(',');
 
 export function parseInputs(body: string): TunerInput[] {
-  return parseRows(body, inputRowSchema).map(row => ({
+  return parseRows(body, inputRowSchema).map(convertInputRow);
+}
+
+export function selectInputUpdates(cometMessages: unknown[]): TunerInput[] {
+  return selectValidRows(cometMessages, inputUpdateSchema).map(convertInputRow);
+}
+
+function convertInputRow(row: z.infer<typeof inputRowSchema>): TunerInput {
+  return {
     id: row.uuid,
     name: row.input,
     streamName: row.stream,
     bitsPerSecond: row.stream === undefined ? undefined : row.bps,
     signal: convertMeasurement(row.signal, row.signal_scale, 'dBm'),
     snr: convertMeasurement(row.snr, row.snr_scale, 'dB'),
-  }));
+  };
 }
 
 export function parseMuxes(body: string, version: Version): Mux[] {

@@ -27,6 +27,18 @@ describe('parseNotifications', () => {
     );
   });
 
+  it('selects the input updates, but not the reload notices', () => {
+    const notificationClass = 'input_status';
+    const messages = [
+      { notificationClass, reload: 1 },
+      { notificationClass, update: 1, uuid: 'a1', input: 'IPTV', stream: 'Mux 1', bps: 406_000 },
+    ];
+
+    expect(parseNotifications(JSON.stringify({ boxid: '1', messages })).inputUpdates).toEqual([
+      { id: 'a1', name: 'IPTV', streamName: 'Mux 1', bitsPerSecond: 406_000 },
+    ]);
+  });
+
   it.each([
     ['4.0.10', undefined],
     ['4.2.8', { freeBytes: 76_357_144_576, totalBytes: 270_553_174_016 }],

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { LOG_POLL_TIMEOUT_MS } from '@/configs/network';
 import type { UserRights } from '@/models/server';
 
+import { selectInputUpdates } from '../api/statusRows';
 import { ACCESS_PATH, type HttpSession } from '../http/HttpSession';
 import { ServerError } from '../ServerError';
 import type { Notifications } from '../TvServerClient';
@@ -76,5 +77,6 @@ export function parseNotifications(body: string): Notifications {
       logtxt.replace(SECRET_PATTERN, `$1${SECRET_MASK}`),
     ),
     diskSpace: disk && { freeBytes: disk.freediskspace, totalBytes: disk.totaldiskspace },
+    inputUpdates: selectInputUpdates(messages),
   };
 }
