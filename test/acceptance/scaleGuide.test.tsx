@@ -18,12 +18,12 @@ import { settingsChanged } from '@/store/settings/slice';
 
 const START_SECONDS = getUnixTime(TIMELINE_START);
 
-async function openGeneratedGuide(channelCount: number, dayCount: number) {
-  // The programmes depend on the generated channel count, so the list is shortened afterwards.
-  const data = generateData({ channelCount: 2000, dayCount, nowSeconds: START_SECONDS });
+async function openGeneratedGuide(channelCount: number, epgDays: number) {
+  // The programmes depend on the generated size, so every test generates the same one.
+  const data = generateData({ channelCount: 2000, dayCount: 14, nowSeconds: START_SECONDS });
   const channels = data.channels.slice(0, channelCount);
   const { app } = await openGuide({ data: { ...data, channels } });
-  act(() => void app.runtime.store.dispatch(settingsChanged({ epgDays: dayCount })));
+  act(() => void app.runtime.store.dispatch(settingsChanged({ epgDays })));
   await findCell(/^Schedule for 1\s/);
   await waitForWindows(app);
   return app;

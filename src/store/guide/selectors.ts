@@ -4,6 +4,7 @@ import {
   EMPTY_CHANNEL_GUIDE,
   getBlockStart,
   type GuideArea,
+  isRangeLoaded,
   isSameArea,
   listBlockStarts,
 } from '@/models/guide';
@@ -39,7 +40,8 @@ export function selectCurrentBlockStart(state: RootState): number {
 
 /** Tells a channel without a current event from one whose guide has not arrived yet. */
 export function selectIsCurrentBlockLoaded(state: RootState, channelUuid: string): boolean {
-  return selectCurrentBlockStart(state) in selectChannelGuide(state, channelUuid).blockFetchTimes;
+  const start = selectCurrentBlockStart(state);
+  return isRangeLoaded(selectChannelGuide(state, channelUuid), { start, stop: start + 1 });
 }
 
 export function selectEventAt(
