@@ -83,7 +83,7 @@ function Suggestion({ airing, onPress }: { airing: EpgEvent; onPress: () => void
       <ListRow
         icon="calendar-check"
         title={t('overlap.recordInstead')}
-        caption={joinDetails(formatDayAndTime(airing.start), channelName, airing.episode)}
+        caption={joinDetails(formatDayAndTime(airing.start), channelName)}
         trailing={<Icon name="chevron-right" size={18} color="textMuted" />}
         onPress={onPress}
         style={styles.suggestion}
