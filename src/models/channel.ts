@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@/utils/text';
+import { compareTexts, normalizeSearchText } from '@/utils/text';
 
 /** `5.10` is major 5, minor 10, which is a different channel from `5.1`. */
 export interface ChannelNumber {
@@ -30,7 +30,7 @@ export function formatChannelNumber(number: ChannelNumber | undefined): string {
 
 /** Orders by number. Unnumbered channels come last, and equal numbers are ordered by name. */
 export function compareChannels(first: Channel, second: Channel): number {
-  return compareNumbers(first.number, second.number) || first.name.localeCompare(second.name);
+  return compareNumbers(first.number, second.number) || compareTexts(first.name, second.name);
 }
 
 function compareNumbers(first?: ChannelNumber, second?: ChannelNumber): number {

@@ -1,4 +1,4 @@
-import { createWordMatcher, joinDetails, normalizeSearchText } from '@/utils/text';
+import { createWordMatcher, normalizeSearchText } from '@/utils/text';
 
 import type { Recording } from './recording';
 import type { RecordingSegments } from './recordingSections';
@@ -29,5 +29,5 @@ export function createRecordingSearch(
 }
 
 function buildSearchText({ title, episode, subtitle, channelName }: Recording): string {
-  return normalizeSearchText(joinDetails(title, episode, subtitle, channelName));
+  return normalizeSearchText([title, episode, subtitle, channelName].join(' '));
 }

@@ -1,5 +1,7 @@
 import { fromUnixTime, getUnixTime, startOfDay } from 'date-fns';
 
+import { compareTexts } from '@/utils/text';
+
 import { compareByStart } from './epgEvent';
 import type { Recording, RecordingStatus } from './recording';
 
@@ -74,9 +76,8 @@ export function groupBySeries(
     recordingsByTitle.set(title, episodes);
   }
 
-  const collator = new Intl.Collator();
   return [...recordingsByTitle]
-    .sort(([firstTitle], [secondTitle]) => collator.compare(firstTitle, secondTitle))
+    .sort(([firstTitle], [secondTitle]) => compareTexts(firstTitle, secondTitle))
     .flatMap(([title, episodes]): RecordingListItem[] => {
       if (episodes.length === 1) {
         return episodes.map(recording => createRow(recording, 'undated'));

@@ -14,7 +14,7 @@ import { selectIsOffline } from '@/store/connection/selectors';
 import { selectSeriesRules, selectUpcomingRecordings } from '@/store/recordings/selectors';
 import { colors, sizes, spacing } from '@/themes';
 import { formatTitle } from '@/utils/formatters';
-import { createWordMatcher, joinDetails, normalizeSearchText } from '@/utils/text';
+import { compareTexts, createWordMatcher, joinDetails, normalizeSearchText } from '@/utils/text';
 
 /** The rules start collapsed, so that the next recordings stay on the first screen. */
 export function SeriesRules({ filterText }: { filterText: string }): ReactNode {
@@ -23,7 +23,7 @@ export function SeriesRules({ filterText }: { filterText: string }): ReactNode {
   const matchWords = createWordMatcher(filterText);
   const rules = useAppSelector(selectSeriesRules)
     .filter(rule => matchWords(normalizeSearchText(rule.title)))
-    .sort((first, second) => first.title.localeCompare(second.title));
+    .sort((first, second) => compareTexts(first.title, second.title));
   if (rules.length === 0) {
     return null;
   }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Channel, ChannelNumber, ChannelTag } from '@/models/channel';
 import type { ServerAddress } from '@/models/server';
+import { compareTexts } from '@/utils/text';
 
 import {
   makeLenient,
@@ -61,7 +62,7 @@ export function parseTags(body: string): ChannelTag[] {
   return parseRows(body, tagRowSchema)
     .sort(
       (first, second) =>
-        (first.index ?? 0) - (second.index ?? 0) || first.name.localeCompare(second.name),
+        (first.index ?? 0) - (second.index ?? 0) || compareTexts(first.name, second.name),
     )
     .map(({ uuid, name }) => ({ uuid, name }));
 }

@@ -76,7 +76,18 @@ export function parseRows<T>(body: string, rowSchema: z.ZodType<T>): T[] {
 
 function parseJson(body: string): unknown {
   try {
-    // Most versions write the control characters of broadcast text unescaped.
+    return JSON.parse(body);
+  } catch {
+    return parseRepairedJson(body);
+  }
+}
+
+/**
+ * Most versions write the control characters of broadcast text unescaped. They are rare, and the
+ * search for them takes longer than parsing.
+ */
+function parseRepairedJson(body: string): unknown {
+  try {
     return JSON.parse(body.replace(JSON_CONTROL_CHARACTER_PATTERN, ' '));
   } catch {
     throw new ServerError('invalidResponse', 'The response body is not JSON');

@@ -4,6 +4,7 @@ import type { Channel, ChannelTag } from '@/models/channel';
 import type { EpgEvent } from '@/models/epgEvent';
 import type { Recording, SeriesRule } from '@/models/recording';
 import type { ServerAddress } from '@/models/server';
+import { compareTexts } from '@/utils/text';
 
 import { normalizeEpisode } from '../common/episodes';
 import { getGenreOfCodes } from '../common/genres';
@@ -79,7 +80,7 @@ export function parseChannels(body: string, address: ServerAddress): Channel[] {
 export function parseTags(body: string): ChannelTag[] {
   return parseRows(body, tagRowSchema)
     .map(({ identifier, name }) => ({ uuid: identifier, name }))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => compareTexts(first.name, second.name));
 }
 
 export function parseEvents(body: string): EpgEvent[] {
