@@ -2,10 +2,10 @@ import {
   type ActionCreatorWithPayload,
   createAction,
   createReducer,
+  freeze,
   original,
   type Reducer,
 } from '@reduxjs/toolkit';
-import isEqual from 'fast-deep-equal';
 import { put, type SagaGenerator } from 'typed-redux-saga';
 
 import type { Failure } from '@/models/failure';
@@ -63,7 +63,8 @@ export function createCachedList<Item>(
       .addCase(received, (state, { payload: { items, fetchTime } }) => {
         const previous = original<CachedListState<Item>>(state);
         return {
-          items: getKey ? reuseEqualItems(previous.items, items, getKey) : items,
+          // Immer would otherwise visit and freeze every field of every item.
+          items: freeze(getKey ? reuseEqualItems(previous.items, items, getKey) : items),
           fetchTime,
           isRefreshing: false,
         };
@@ -108,10 +109,15 @@ function reuseEqualItems<Item>(
   const previousByKey = new Map(previousItems.map(item => [getKey(item), item]));
   const items = nextItems.map(item => {
     const previous = previousByKey.get(getKey(item));
-    return previous && isEqual(previous, item) ? previous : item;
+    return previous && hasEqualJson(previous, item) ? previous : item;
   });
   const isUnchanged =
     items.length === previousItems.length &&
     items.every((item, index) => item === previousItems[index]);
   return isUnchanged ? previousItems : items;
+}
+
+/** An item from the cache lacks the undefined fields that the same item from the server has. */
+function hasEqualJson(first: unknown, second: unknown): boolean {
+  return first === second || JSON.stringify(first) === JSON.stringify(second);
 }

@@ -11,8 +11,10 @@ export const ALL_CHANNELS: ChannelFilter = { kind: 'all' };
 export const channelsRefreshRequested = createAction('channels/refreshRequested');
 export const channelFilterChanged = createAction<ChannelFilter>('channels/filterChanged');
 
-export const channelList = createCachedList('channels', (client, signal) =>
-  client.channels.getChannels(signal),
+export const channelList = createCachedList(
+  'channels',
+  (client, signal) => client.channels.getChannels(signal),
+  channel => channel.uuid,
 );
 
 export const tagList = createCachedList('channelTags', (client, signal) =>
