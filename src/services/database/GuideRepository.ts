@@ -27,11 +27,14 @@ export class GuideRepository {
   /** Omits the channels that have no cached block in `area`. */
   getArea(serverId: string, area: GuideArea): Promise<GuideByChannel> {
     const params = listAreaParams(serverId, area);
-    return this.database.runTransaction(async connection => {
+    return this.database.runExclusive(async connection => {
       const blocks = await connection.getAllAsync<BlockRow>(
         `SELECT channel_uuid, start, fetch_time FROM guide_blocks WHERE ${AREA_BLOCKS}`,
         params,
       );
+      if (blocks.length === 0) {
+        return {};
+      }
       const events = await connection.getAllAsync<{ channel_uuid: string; data: string }>(
         `SELECT channel_uuid, data FROM guide_events WHERE ${AREA_EVENTS} ORDER BY start`,
         params,

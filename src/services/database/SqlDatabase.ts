@@ -19,7 +19,7 @@ export class SqlDatabase {
   constructor(private readonly openConnection: () => Promise<SqlConnection>) {}
 
   query<Row>(sql: string, params: SqlValue[] = []): Promise<Row[]> {
-    return this.enqueue(connection => connection.getAllAsync<Row>(sql, params));
+    return this.runExclusive(connection => connection.getAllAsync<Row>(sql, params));
   }
 
   /** Returns the parsed `data` column of each row. */
@@ -29,14 +29,15 @@ export class SqlDatabase {
   }
 
   async execute(sql: string, params: SqlValue[] = []): Promise<void> {
-    await this.enqueue(connection => connection.runAsync(sql, params));
+    await this.runExclusive(connection => connection.runAsync(sql, params));
   }
 
   runTransaction<Result>(work: (connection: SqlConnection) => Promise<Result>): Promise<Result> {
-    return this.enqueue(connection => runInTransaction(connection, () => work(connection)));
+    return this.runExclusive(connection => runInTransaction(connection, () => work(connection)));
   }
 
-  private enqueue<Result>(work: (connection: SqlConnection) => Promise<Result>): Promise<Result> {
+  /** No other operation runs during `work`, so several reads are consistent without a transaction. */
+  runExclusive<Result>(work: (connection: SqlConnection) => Promise<Result>): Promise<Result> {
     const result = this.queue.then(async () => {
       this.connection ??= await this.openConnection();
       return work(this.connection);

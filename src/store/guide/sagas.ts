@@ -46,7 +46,7 @@ const RELOAD_ACTIONS = [guideRefreshRequested, appForegrounded];
 /** Runs one loader per open window. Moving or closing a window aborts its request. */
 export function* watchGuide(): SagaGenerator<void> {
   yield* takeLatest(channelList.received, pruneCache);
-  const loaders = new Map<string, { task: Task; startTime: number }>();
+  const loaders = new Map<string, { task: Task; moveTime?: number }>();
   while (true) {
     const action = yield* take<ReturnType<typeof guideWindowOpened | typeof guideWindowClosed>>([
       guideWindowOpened.type,
@@ -59,10 +59,12 @@ export function* watchGuide(): SagaGenerator<void> {
       yield* cancel(previousLoader.task);
     }
     if (guideWindowOpened.match(action)) {
-      const startTime = Date.now();
-      const isScrolling = startTime - (previousLoader?.startTime ?? 0) < SCROLL_DEBOUNCE_MS;
-      const task = yield* fork(runLoader, id, action.payload.areas, isScrolling);
-      loaders.set(id, { task, startTime });
+      const { areas } = action.payload;
+      const isScrolling = Date.now() - (previousLoader?.moveTime ?? 0) < SCROLL_DEBOUNCE_MS;
+      const task = yield* fork(runLoader, id, areas, isScrolling);
+      // A list opens its window before it has channels, and their arrival is not a scroll.
+      const hasChannels = areas.some(area => area.channelUuids.length > 0);
+      loaders.set(id, { task, moveTime: hasChannels ? Date.now() : undefined });
     }
   }
 }

@@ -47,17 +47,23 @@ export function* watchRecordings(): SagaGenerator<void> {
   yield* keepRefreshed(refreshRecordings, [recordingsRefreshRequested, appForegrounded]);
 }
 
+/** The rules are requested at once, which opens a connection in time for the first guide request. */
 function* refreshRecordings(): SagaGenerator<Failure | undefined> {
+  const failures = yield* all([call(refreshRecordingList), call(seriesRuleList.refresh)]);
+  return failures.find(Boolean);
+}
+
+function* refreshRecordingList(): SagaGenerator<Failure | undefined> {
   // The recordings can be the larger response, and would delay the first screen.
   while (yield* select(selectIsFirstChannelListPending)) {
     yield* take('*');
   }
   const previousByUuid = yield* select(selectRecordingsByUuid);
-  const failures = yield* all([call(recordingList.refresh), call(seriesRuleList.refresh)]);
+  const failure = yield* recordingList.refresh();
   if (yield* select(selectCanRecord)) {
     yield* discardOutdatedWatchStates(previousByUuid);
   }
-  return failures.find(Boolean);
+  return failure;
 }
 
 function* pollWhileFocused(): SagaGenerator<void> {
