@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SECONDS_PER_DAY } from '@/configs/time';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useGuideWindow } from '@/hooks/useGuideWindow';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
@@ -13,10 +12,10 @@ import type { EpgEvent } from '@/models/epgEvent';
 import {
   selectChannelGuide,
   selectCurrentBlockStart,
+  selectGuideStop,
   selectNextEvent,
 } from '@/store/guide/selectors';
 import { guideRefreshRequested } from '@/store/guide/slice';
-import { selectSettings } from '@/store/settings/selectors';
 import { insertHeadings } from '@/utils/insertHeadings';
 
 import { ConnectionBanner } from '../ConnectionBanner';
@@ -38,10 +37,10 @@ export function ChannelSchedule({ channel, isPane = false }: ChannelScheduleProp
   const { formatDay } = useFormatters();
   const listPadding = useListPadding();
   const start = useAppSelector(selectCurrentBlockStart);
-  const dayCount = useAppSelector(state => selectSettings(state).epgDays);
+  const stop = useAppSelector(selectGuideStop);
   const areas = useMemo(
-    () => [{ channelUuids: [channel.uuid], start, stop: start + dayCount * SECONDS_PER_DAY }],
-    [channel.uuid, dayCount, start],
+    () => [{ channelUuids: [channel.uuid], start, stop }],
+    [channel.uuid, start, stop],
   );
   const { isLoading, failure } = useGuideWindow(areas);
   const { refresh, refreshControl } = useRefreshControl(isLoading, [guideRefreshRequested]);

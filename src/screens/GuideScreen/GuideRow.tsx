@@ -46,7 +46,7 @@ export const GuideRow = memo(function GuideRow({
     if (span.kind === 'event') {
       return (
         <EventCell
-          key={span.event.eventId}
+          key={`${span.event.eventId}-${span.start}`}
           {...frame}
           event={span.event}
           channelName={channel.name}

@@ -5,13 +5,14 @@ import { AppText } from '@/components/AppText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import type { TimeRange } from '@/models/epgEvent';
+import { getDayStart } from '@/models/guideDays';
 import { selectNowSeconds } from '@/store/lifecycle/selectors';
 import { colors, fontFamilies, spacing } from '@/themes';
 
 import { CurrentTimeLabel } from './CurrentTime';
 import { getOffsetX, MAX_WIDTH_SCALE } from './geometry';
 import { useGrid } from './GridContext';
-import { getDayStart, SLOT_SECONDS } from './timeline';
+import { SLOT_SECONDS } from './timeline';
 
 /** The label of the time line covers a slot's label from this long before to after its start. */
 const COVERED_SECONDS = { before: 0.3 * SLOT_SECONDS, after: 0.8 * SLOT_SECONDS };

@@ -70,12 +70,23 @@ describe('layOutCells', () => {
     });
   });
 
-  it('gives exactly one cell to each event that has a duration', () => {
+  it('gives a cell to each event that has a duration', () => {
     assertForAnyLayout(guide => {
       const spans = layOutCells(guide, WHOLE_RANGE);
 
-      expect(spans.flatMap(span => (span.kind === 'event' ? [span.event] : []))).toEqual(
-        guide.events.filter(event => event.start < event.stop),
+      expect(new Set(spans.flatMap(span => (span.kind === 'event' ? [span.event] : [])))).toEqual(
+        new Set(guide.events.filter(event => event.start < event.stop)),
+      );
+    });
+  });
+
+  it('leaves no time empty during an event', () => {
+    assertForAnyLayout((guide, range) => {
+      const emptySpans = layOutCells(guide, range).filter(({ kind }) => kind !== 'event');
+      const events = guide.events.filter(event => event.start < event.stop);
+
+      expect(emptySpans.filter(span => events.some(event => isOverlapping(event, span)))).toEqual(
+        [],
       );
     });
   });

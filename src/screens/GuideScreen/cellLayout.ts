@@ -30,23 +30,40 @@ export function layOutCells(guide: ChannelGuide, range: TimeRange): CellSpan[] {
   return [...spans, ...layOutEmptyTime(guide, { start, stop: range.stop })];
 }
 
-/** An event gives way to the next one. Events with the same start share their time equally. */
+/**
+ * An event gives way to the next one, and continues after it if it lasts longer. Events with the
+ * same start share their time equally.
+ */
 function layOutEvents(sortedEvents: EpgEvent[]): EventSpan[] {
   const eventsByStart = new Map<number, EpgEvent[]>();
   for (const event of sortedEvents.filter(({ start, stop }) => start < stop)) {
     eventsByStart.set(event.start, [...(eventsByStart.get(event.start) ?? []), event]);
   }
-  const starts = [...eventsByStart.keys()];
-  return [...eventsByStart].flatMap(([start, events], groupIndex) => {
-    const latestStop = Math.max(...events.map(event => event.stop));
-    const durationSeconds = Math.min(latestStop, starts[groupIndex + 1] ?? Infinity) - start;
-    return events.map((event, index) => ({
-      kind: 'event',
-      event,
-      start: start + (durationSeconds * index) / events.length,
-      stop: start + (durationSeconds * (index + 1)) / events.length,
-    }));
-  });
+  const groups = [...eventsByStart];
+  const spans: EventSpan[] = [];
+  let lastEndingEvent: EpgEvent | undefined;
+  for (const [groupIndex, [start, events]] of groups.entries()) {
+    const nextStart = groups[groupIndex + 1]?.[0] ?? Infinity;
+    const stop = Math.min(Math.max(...events.map(event => event.stop)), nextStart);
+    spans.push(...shareRange(events, { start, stop }));
+    for (const event of events) {
+      lastEndingEvent = event.stop > (lastEndingEvent?.stop ?? 0) ? event : lastEndingEvent;
+    }
+    const continuationStop = Math.min(lastEndingEvent?.stop ?? stop, nextStart);
+    if (lastEndingEvent && continuationStop > stop) {
+      spans.push({ kind: 'event', event: lastEndingEvent, start: stop, stop: continuationStop });
+    }
+  }
+  return spans;
+}
+
+function shareRange(events: EpgEvent[], { start, stop }: TimeRange): EventSpan[] {
+  return events.map((event, index) => ({
+    kind: 'event',
+    event,
+    start: start + ((stop - start) * index) / events.length,
+    stop: start + ((stop - start) * (index + 1)) / events.length,
+  }));
 }
 
 function layOutEmptyTime(guide: ChannelGuide, range: TimeRange): EmptySpan[] {

@@ -2,14 +2,9 @@
 import { format, fromUnixTime, getUnixTime } from 'date-fns';
 
 import { SECONDS_PER_HOUR } from '@/configs/time';
+import { getDayStart, getGuideStop } from '@/models/guideDays';
 
-import {
-  getDayStart,
-  getShortcutTarget,
-  getTimelineStart,
-  getTimelineStop,
-  listTimeShortcuts,
-} from './timeline';
+import { getShortcutTarget, getTimelineStart, listTimeShortcuts } from './timeline';
 
 function parseTime(localTime: string) {
   return getUnixTime(new Date(localTime));
@@ -22,7 +17,7 @@ function formatTime(seconds: number) {
 function listShortcutsAt(localTime: string, dayCount = 2) {
   const todayStart = getDayStart(parseTime(localTime));
   const start = getTimelineStart(parseTime(localTime));
-  return listTimeShortcuts({ start, stop: getTimelineStop(todayStart, dayCount) }, todayStart);
+  return listTimeShortcuts({ start, stop: getGuideStop(todayStart, dayCount) }, todayStart);
 }
 
 function describeShortcutsAt(localTime: string, dayCount?: number) {

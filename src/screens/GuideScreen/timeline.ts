@@ -1,7 +1,8 @@
-import { addDays, fromUnixTime, getUnixTime, set, setHours, startOfDay } from 'date-fns';
+import { fromUnixTime, getUnixTime, set, setHours } from 'date-fns';
 
 import { SECONDS_PER_MINUTE } from '@/configs/time';
 import type { TimeRange } from '@/models/epgEvent';
+import { getDayStart } from '@/models/guideDays';
 
 const SLOT_MINUTES = 30;
 
@@ -24,16 +25,6 @@ export function getTimelineStart(nowSeconds: number): number {
   const seconds = nowSeconds - MIN_PAST_SECONDS;
   const date = fromUnixTime(seconds);
   return seconds - (date.getMinutes() % SLOT_MINUTES) * SECONDS_PER_MINUTE - date.getSeconds();
-}
-
-/** The timeline covers the rest of today and `dayCount` whole days. */
-export function getTimelineStop(todayStart: number, dayCount: number): number {
-  return getDayStart(todayStart, dayCount + 1);
-}
-
-/** Days are calendar days, which have 23 or 25 hours when the clocks change. */
-export function getDayStart(seconds: number, dayOffset = 0): number {
-  return getUnixTime(startOfDay(addDays(fromUnixTime(seconds), dayOffset)));
 }
 
 export function listTimeShortcuts(timeline: TimeRange, todayStart: number): TimeShortcut[] {

@@ -3,11 +3,11 @@ import { useWindowDimensions } from 'react-native';
 
 import { MAX_FONT_SCALE } from '@/components/AppText';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectNowSeconds, selectTodayStart } from '@/store/lifecycle/selectors';
-import { selectSettings } from '@/store/settings/selectors';
+import { selectGuideStop } from '@/store/guide/selectors';
+import { selectNowSeconds } from '@/store/lifecycle/selectors';
 
 import { calculateMetrics, type GuideGeometry } from './geometry';
-import { getTimelineStart, getTimelineStop } from './timeline';
+import { getTimelineStart } from './timeline';
 
 const TABLET_MIN_SIDE = 600;
 
@@ -16,9 +16,7 @@ export function useGuideGeometry(): GuideGeometry {
   const { width, height, fontScale } = useWindowDimensions();
   const isTablet = Math.min(width, height) >= TABLET_MIN_SIDE;
   const start = useAppSelector(state => getTimelineStart(selectNowSeconds(state)));
-  const stop = useAppSelector(state =>
-    getTimelineStop(selectTodayStart(state), selectSettings(state).epgDays),
-  );
+  const stop = useAppSelector(selectGuideStop);
   return useMemo(
     () => ({
       ...calculateMetrics(isTablet, Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE)),

@@ -8,8 +8,9 @@ import {
   isSameArea,
   listBlockStarts,
 } from '@/models/guide';
+import { getGuideStop } from '@/models/guideDays';
 
-import { selectNowSeconds } from '../lifecycle/selectors';
+import { selectNowSeconds, selectTodayStart } from '../lifecycle/selectors';
 import type { RootState } from '../rootReducer';
 
 /** Holds only what an open guide window covers. */
@@ -59,4 +60,8 @@ export function selectCurrentEvent(state: RootState, channelUuid: string): EpgEv
 export function selectNextEvent(state: RootState, channelUuid: string): EpgEvent | undefined {
   const nowSeconds = selectNowSeconds(state);
   return selectChannelGuide(state, channelUuid).events.find(event => event.start > nowSeconds);
+}
+
+export function selectGuideStop(state: RootState): number {
+  return getGuideStop(selectTodayStart(state), state.settings.epgDays);
 }
