@@ -92,7 +92,8 @@ function createReceptionFormatters(
     minimumFractionDigits: 1,
     maximumFractionDigits: 1,
   });
-  const thousandthsFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
+  const megahertzFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
+  const gigahertzFormat = new Intl.NumberFormat(locale, { minimumFractionDigits: 3 });
   return {
     formatBitRate: bitsPerSecond =>
       bitsPerSecond < MEGA
@@ -100,8 +101,8 @@ function createReceptionFormatters(
         : `${tenthsFormat.format(bitsPerSecond / MEGA)} Mb/s`,
     formatFrequency: frequencyHz =>
       frequencyHz < GIGA
-        ? `${thousandthsFormat.format(frequencyHz / MEGA)} MHz`
-        : `${thousandthsFormat.format(frequencyHz / GIGA)} GHz`,
+        ? `${megahertzFormat.format(frequencyHz / MEGA)} MHz`
+        : `${gigahertzFormat.format(frequencyHz / GIGA)} GHz`,
     formatSignal: ({ value, unit }) =>
       unit === 'percent' ? `${Math.round(value)}%` : `${tenthsFormat.format(value)} ${unit}`,
   };

@@ -10,7 +10,7 @@ import {
 import { renderMuxes } from '@test/support/statusScreens';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-const SEARCH_LABEL = 'Search by frequency, name or network';
+const SEARCH_LABEL = 'Search muxes';
 
 const aerial = createNetwork({ name: 'Aerial' });
 const dish = createNetwork({ name: 'Dish' });

@@ -16,6 +16,7 @@ import {
 } from '@/store/guide/selectors';
 import { selectMux } from '@/store/muxes/selectors';
 import { selectRecording } from '@/store/recordings/selectors';
+import { formatMuxTitle } from '@/utils/formatMuxTitle';
 import { formatTitle } from '@/utils/formatters';
 import { joinDetails } from '@/utils/text';
 
@@ -34,7 +35,7 @@ export interface PlayerSubject {
 
 export function usePlayerSubject({ kind, uuid }: StreamTarget): PlayerSubject {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useFormatters();
+  const formatters = useFormatters();
   const channel = useAppSelector(state => selectChannel(state, uuid));
   const event = useAppSelector(state => selectCurrentEvent(state, uuid));
   const nextEvent = useAppSelector(state => selectNextEvent(state, uuid));
@@ -56,8 +57,11 @@ export function usePlayerSubject({ kind, uuid }: StreamTarget): PlayerSubject {
     };
   }
   if (recording) {
-    const origin = joinDetails(recording.channelName, formatDayAndTime(recording.start));
+    const origin = joinDetails(recording.channelName, formatters.formatDayAndTime(recording.start));
     return { title: formatTitle(recording), origin, recording, programme: recording };
   }
-  return { title: mux?.name ?? t('untitled'), origin: mux?.networkName ?? '' };
+  return {
+    title: mux ? formatMuxTitle(mux, formatters) : t('untitled'),
+    origin: mux?.networkName ?? '',
+  };
 }
