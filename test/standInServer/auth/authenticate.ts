@@ -17,13 +17,17 @@ function grantUser({ username, rights }: User): Access {
   return { result: 'valid', username, rights };
 }
 
+function decodeUrlText(text: string): string {
+  return unescape(text.replaceAll('+', ' '));
+}
+
 function authenticateBasic({ settings }: ServerContext, credentials: string): Access {
   const [username = '', ...passwordParts] = Buffer.from(credentials, 'base64')
     .toString('utf8')
     .split(':');
   // From 4.2 the server URL-decodes Basic credentials.
   const decodeText = (text: string): string =>
-    isAtLeast(settings.version, '4.2') ? unescape(text.replaceAll('+', ' ')) : text;
+    isAtLeast(settings.version, '4.2') ? decodeUrlText(text) : text;
   const user = findUser(settings, decodeText(username));
   return user?.password === decodeText(passwordParts.join(':'))
     ? grantUser(user)
@@ -35,8 +39,9 @@ function authenticateDigest(context: ServerContext, credentials: string, method:
   if (!renewNonce(context, fields.nonce ?? '')) {
     return { result: 'staleNonce', rights: [] };
   }
-  const user = findUser(context.settings, fields.username ?? '');
-  return user && isDigestResponseValid(context, fields, method, user.password)
+  const username = decodeUrlText(fields.username ?? '');
+  const user = findUser(context.settings, username);
+  return user && isDigestResponseValid(context, { ...fields, username }, method, user.password)
     ? grantUser(user)
     : { result: 'wrongPassword', rights: [] };
 }

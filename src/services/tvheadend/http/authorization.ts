@@ -47,7 +47,7 @@ export function buildDigestHeader(
     hashParts(method, uri),
   );
   const parameters = [
-    `username=${quoteValue(username)}`,
+    `username=${quoteValue(encodeUsername(username))}`,
     `realm=${quoteValue(realm)}`,
     `nonce=${quoteValue(nonce)}`,
     `uri=${quoteValue(uri)}`,
@@ -66,7 +66,14 @@ export function createClientNonce(): string {
   return bytesToHex(md5(utf8ToBytes(`${Date.now()}:${Math.random()}`)));
 }
 
-/** A header value is a string of bytes, so other characters are written as their UTF-8 bytes. */
+/**
+ * The server percent-decodes the name. It is not sent as raw bytes, because Android encodes a header
+ * as UTF-8 a second time, and its image loader and video player reject one that is not ASCII.
+ */
+function encodeUsername(username: string): string {
+  return username.replace(/[^ -~]+|[%+]/g, encodeURIComponent);
+}
+
 function quoteValue(value: string): string {
-  return `"${String.fromCharCode(...utf8ToBytes(value)).replace(/["\\]/g, '\\$&')}"`;
+  return `"${value.replace(/["\\]/g, '\\$&')}"`;
 }
