@@ -1,9 +1,15 @@
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 
 import { STALL_DETECTION_MS, VlcSurface } from './VlcSurface';
 
-const mockView = { props: undefined, play: jest.fn(), pause: jest.fn(), seek: jest.fn() };
+const mockView = {
+  props: undefined,
+  play: jest.fn(),
+  pause: jest.fn(),
+  seek: jest.fn(),
+  stop: jest.fn(async () => undefined),
+};
 
 jest.mock('expo-libvlc-player', () => ({
   LibVlcPlayerView: props => {
@@ -139,4 +145,12 @@ it('keeps the video track and turns subtitles off when only audio is selected', 
   openMedia();
 
   expect(mockView.props.tracks).toEqual({ video: 101, audio: 103, subtitle: -1 });
+});
+
+it('stops the stream when it unmounts', () => {
+  renderSurface();
+
+  screen.unmount();
+
+  expect(mockView.stop).toHaveBeenCalledTimes(1);
 });

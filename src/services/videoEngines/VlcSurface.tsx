@@ -5,7 +5,14 @@ import {
   type MediaTracks as VlcTracks,
   type Time,
 } from 'expo-libvlc-player';
-import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { VideoSurfaceProps } from './VideoEngine';
@@ -49,6 +56,13 @@ export function VlcSurface({
   }, [isOpen, isPaused]);
 
   useEffect(() => () => clearTimeout(stallTimerRef.current), []);
+
+  // Android removes no native view while the app is in the background, and a paused libVLC keeps
+  // its connection and the tuner. `stop` rejects when the view has already been removed.
+  useLayoutEffect(() => {
+    const view = viewRef.current;
+    return () => void view?.stop().catch(() => undefined);
+  }, []);
 
   function stopStallDetection(): void {
     clearTimeout(stallTimerRef.current);
