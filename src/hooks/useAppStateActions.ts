@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { selectIsForeground } from '@/store/lifecycle/selectors';
 import { appBackgrounded, appForegrounded } from '@/store/lifecycle/slice';
@@ -10,12 +10,16 @@ import { useAppStore } from './useStore';
 export function useAppStateActions(): void {
   const store = useAppStore();
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', appState => {
+    function mirrorAppState(appState: AppStateStatus): void {
       const isForeground = appState !== 'background';
       if (isForeground !== selectIsForeground(store.getState())) {
         store.dispatch(isForeground ? appForegrounded() : appBackgrounded());
       }
-    });
+    }
+
+    // The store outlives an Android activity, and a recreated one resumes before this effect runs.
+    mirrorAppState(AppState.currentState);
+    const subscription = AppState.addEventListener('change', mirrorAppState);
     return () => subscription.remove();
   }, [store]);
 }
