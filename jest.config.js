@@ -34,7 +34,10 @@ function createPlatformProject(platform) {
   };
 }
 
-/** `*.test.ts` runs once, on Node. `*.test.tsx` runs under the iOS and Android presets. */
+/**
+ * `*.test.ts` runs once, on Node. `*.test.tsx` runs under the iOS and Android presets, and
+ * `*.android.test.tsx` under the Android preset only.
+ */
 module.exports = {
   testTimeout: 60_000,
   workerIdleMemoryLimit: '1500MB',
@@ -45,7 +48,10 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,dev,test}/**/*.test.ts'],
     },
-    createPlatformProject('ios'),
+    {
+      ...createPlatformProject('ios'),
+      testPathIgnorePatterns: ['/node_modules/', '.android.test.tsx$'],
+    },
     createPlatformProject('android'),
   ],
 };

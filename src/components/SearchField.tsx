@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { sizes, spacing } from '@/themes';
 
 import { Icon } from './Icon';
@@ -11,11 +13,15 @@ import { InputFrame, type InputFrameProps } from './InputFrame';
 interface SearchFieldProps extends InputFrameProps {
   value: string;
   onChangeText: (text: string) => void;
+  /** For a field that a button opens. Android's back button calls it. */
+  onClose?: () => void;
 }
 
 /** A search input with the screen gutter. `label` is also its placeholder. */
-export function SearchField(inputProps: SearchFieldProps): ReactNode {
+export function SearchField({ onClose, ...inputProps }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
+  const isScreenFocused = useIsFocused();
+  useHardwareBack(isScreenFocused ? onClose : undefined);
   const clearButton = (
     <IconButton
       icon="x"

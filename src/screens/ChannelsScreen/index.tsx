@@ -97,6 +97,7 @@ export function ChannelsScreen(): ReactNode {
           label={t('searchField')}
           value={searchText}
           onChangeText={setSearchText}
+          onClose={() => setSearchText(undefined)}
           autoFocus
         />
       )}

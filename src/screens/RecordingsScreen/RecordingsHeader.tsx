@@ -68,6 +68,7 @@ export function RecordingsHeader({
           label={t('filter.label')}
           value={filterText}
           onChangeText={onFilterChange}
+          onClose={toggleFilter}
         />
       )}
     </>
