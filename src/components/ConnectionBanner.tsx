@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { MS_PER_SECOND } from '@/configs/time';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { type Failure, isConnectionFailure } from '@/models/failure';
+import { createSignInAction } from '@/navigation/createSignInAction';
 import { selectConnectionFailure, selectIsConnecting } from '@/store/connection/selectors';
 import { reconnectRequested } from '@/store/connection/slice';
 import { selectNowSeconds } from '@/store/lifecycle/selectors';
@@ -33,6 +34,7 @@ export function ConnectionBanner({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const route = useRoute();
   const server = useAppSelector(selectActiveServer);
   const connectionFailure = useAppSelector(selectConnectionFailure);
   const isConnecting = useAppSelector(selectIsConnecting);
@@ -54,7 +56,7 @@ export function ConnectionBanner({
     : describeFailure(failure);
   const signInAction = {
     title: t('offline.signIn'),
-    onPress: () => navigation.navigate('ServerForm', { serverId: server.id }),
+    onPress: () => navigation.dispatch(createSignInAction(server.id, route.name)),
   };
   const retryAction = {
     title: t('retry'),

@@ -17,6 +17,7 @@ import { selectConnectionFailure } from '@/store/connection/selectors';
 import { selectActiveServerId } from '@/store/servers/selectors';
 import { colors } from '@/themes';
 
+import { createSignInAction } from './createSignInAction';
 import { MainNavigator } from './MainNavigator';
 import type { RootParamList } from './routes';
 
@@ -35,7 +36,7 @@ export function RootNavigator(): ReactNode {
 
   useEffect(() => {
     if (isLoginRejected && serverId) {
-      navigationRef.navigate('ServerForm', { serverId });
+      navigationRef.dispatch(createSignInAction(serverId, navigationRef.getCurrentRoute()?.name));
     }
   }, [isLoginRejected, navigationRef, serverId]);
 
@@ -60,7 +61,13 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen
           name="Player"
           component={PlayerScreen}
-          options={{ presentation: 'card', animation: 'fade', autoHideHomeIndicator: true }}
+          options={{
+            presentation: 'card',
+            animation: 'fade',
+            autoHideHomeIndicator: true,
+            // From iOS 26 a back swipe starts anywhere by default, also on the seek bar.
+            fullScreenGestureEnabled: false,
+          }}
         />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,6 +1,7 @@
 import { WRONG_PASSWORD } from '@dev/credentials';
 import { createChannel, createEvent, createRecording, getNowSeconds } from '@test/standInServer';
 import { createTestDevice, saveActiveServer } from '@test/support/createTestDevice';
+import { openPlaySheet } from '@test/support/openPlaySheet';
 import { launchApp, press, pullToRefresh, renderApp, typeText } from '@test/support/renderApp';
 import { fillServerForm, openServers } from '@test/support/serverForm';
 import { startTestServer } from '@test/support/startTestServer';
@@ -62,6 +63,19 @@ it('removes every stored row and the password of a deleted server', async () => 
     .values.flat();
   expect(tableNames.filter(name => sqlite.exec(`SELECT 1 FROM ${name}`).length > 0)).toEqual([]);
   expect(passwords.size).toBe(0);
+});
+
+it('replaces the Play sheet by the server form when the login is rejected', async () => {
+  const channel = createChannel({ name: 'Terra', number: 5 });
+  const server = await startTestServer({ data: { channels: [channel] } });
+  await renderApp({ server });
+  await openPlaySheet(channel);
+  server.configure({ passwords: { admin: WRONG_PASSWORD } });
+
+  await press('Share link');
+
+  await screen.findByText('Edit server');
+  expect(screen.queryByText('Watch here', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 describe('after the password has changed on the server', () => {
