@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Animated, Platform, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useReduceMotion } from '@/hooks/useReduceMotion';
 import { hasPicture } from '@/store/playback/playbackState';
@@ -11,8 +11,8 @@ import { StatusLabel } from './StatusLabel';
 
 const FADE_DURATION_MS = 180;
 
-/** Sent by a screen reader's double tap, and by no other input. */
-const SCREEN_READER_ACTIONS = [{ name: 'activate' }];
+/** TalkBack sends a double tap as this action. VoiceOver sends it to `onAccessibilityTap`. */
+const SCREEN_READER_ACTIONS = Platform.OS === 'android' ? [{ name: 'activate' }] : [];
 
 /** Darkens the picture under its children, and fades out with them. A tap on it toggles both. */
 export function ControlsOverlay({
@@ -49,6 +49,7 @@ export function ControlsOverlay({
           aria-label={t(isVisible ? 'hideControls' : 'showControls')}
           accessibilityActions={SCREEN_READER_ACTIONS}
           onAccessibilityAction={isVisible ? hide : pin}
+          onAccessibilityTap={isVisible ? hide : pin}
           onPress={isVisible ? hide : show}
           style={StyleSheet.absoluteFill}
         />
