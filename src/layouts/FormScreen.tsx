@@ -21,13 +21,19 @@ export function FormScreen({
 }: PropsWithChildren<FormScreenProps>): ReactNode {
   const { isShort, isCompact } = useBreakpoint();
   const isFooterPinned = isCompact && !isShort;
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = bottom + spacing.lg;
   const footerView = (
     <View style={[styles.column, styles.footer, { paddingBottom }]}>{footer}</View>
   );
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which the footer already pads.
+      keyboardVerticalOffset={-bottom}
+      style={styles.container}
+    >
       <Screen>
         <View style={styles.column}>
           <DetailHeader title={title} />
