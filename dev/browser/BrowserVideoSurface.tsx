@@ -11,6 +11,9 @@ import type { VideoSurfaceProps } from '@/services/videoEngines/VideoEngine';
 
 import { attachStream } from './attachStream';
 
+const SEEKABLE_POLL_INTERVAL_MS = 100;
+const SEEKABLE_TIMEOUT_MS = 5_000;
+
 /** Browsers do not expose the tracks of a stream, so this surface lists none. */
 export function BrowserVideoSurface({
   ref,
@@ -58,8 +61,9 @@ export function BrowserVideoSurface({
     }
   }, [isLoaded, isPaused]);
 
-  function handleLoadedMetadata(video: HTMLVideoElement): void {
+  async function handleLoadedMetadata(video: HTMLVideoElement): Promise<void> {
     if (source.startPositionSeconds > 0) {
+      await waitUntilSeekable(video, source.startPositionSeconds);
       setPosition(video, source.startPositionSeconds);
     }
     setIsLoaded(true);
@@ -90,6 +94,18 @@ export function BrowserVideoSurface({
       onEnded={() => onEvent({ type: 'ended' })}
     />
   );
+}
+
+/** mpegts.js has no index of the file, so it can seek only within what it has downloaded. */
+async function waitUntilSeekable(video: HTMLVideoElement, positionSeconds: number): Promise<void> {
+  const deadline = Date.now() + SEEKABLE_TIMEOUT_MS;
+  while (Date.now() < deadline && getSeekableEnd(video) < positionSeconds) {
+    await new Promise(resolve => setTimeout(resolve, SEEKABLE_POLL_INTERVAL_MS));
+  }
+}
+
+function getSeekableEnd({ seekable }: HTMLVideoElement): number {
+  return seekable.length > 0 ? seekable.end(seekable.length - 1) : 0;
 }
 
 function setPosition(video: HTMLVideoElement | null, positionSeconds: number): void {

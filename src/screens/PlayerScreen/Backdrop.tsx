@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: '100%',
     height: '100%',
-    aspectRatio: 'auto',
+
     opacity: 0.6,
   },
 });
