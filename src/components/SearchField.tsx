@@ -46,5 +46,5 @@ export function SearchField({ onClose, ...inputProps }: SearchFieldProps): React
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
+  container: { paddingHorizontal: sizes.gutter, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -4,10 +4,12 @@ import { type DimensionValue, StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '@/themes';
 
-const TITLE_WIDTHS: DimensionValue[] = ['62%', '48%', '74%', '55%'];
+const TITLE_WIDTHS: DimensionValue[] = ['62%', '48%', '74%', '55%', '68%'];
+const CHIP_WIDTHS = [58, 76, 92, 74];
 
 interface SkeletonRowsProps {
   rowCount?: number;
+  columnCount?: number;
   rowHeight?: number;
   /** The size of the logo, artwork or time that leads each row. */
   leadingSize?: { width: number; height: number };
@@ -16,14 +18,18 @@ interface SkeletonRowsProps {
 /** The loading state of a list. */
 export function SkeletonRows({
   rowCount = 8,
+  columnCount = 1,
   rowHeight = 76,
   leadingSize,
 }: SkeletonRowsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View role="progressbar" aria-label={t('loading')} accessible style={styles.rows}>
-      {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} style={[styles.row, { height: rowHeight }]}>
+      {Array.from({ length: rowCount * columnCount }, (_, index) => (
+        <View
+          key={index}
+          style={[styles.row, { width: `${100 / columnCount}%`, height: rowHeight }]}
+        >
           {leadingSize && <SkeletonBlock {...leadingSize} />}
           <View style={styles.lines}>
             <SkeletonBlock width={TITLE_WIDTHS[index % TITLE_WIDTHS.length]} height={14} />
@@ -35,17 +41,34 @@ export function SkeletonRows({
   );
 }
 
+/** The loading state of a `ChipRow`. */
+export function SkeletonChips(): ReactNode {
+  return (
+    <View style={styles.chips}>
+      {CHIP_WIDTHS.map(width => (
+        <SkeletonBlock key={width} width={width} height={36} />
+      ))}
+    </View>
+  );
+}
+
 export function SkeletonBlock(size: { width?: DimensionValue; height: number }): ReactNode {
   return <View style={[styles.block, size]} />;
 }
 
 const styles = StyleSheet.create({
-  rows: { overflow: 'hidden', flexShrink: 1 },
+  rows: { flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden', flexShrink: 1 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: sizes.gutter,
+  },
+  chips: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+    paddingLeft: sizes.gutter,
   },
   lines: { flex: 1, gap: spacing.sm },
   block: { borderRadius: sizes.radius, backgroundColor: colors.surfaceRaised },

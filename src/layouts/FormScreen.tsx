@@ -1,5 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useRef } from 'react';
+import {
+  KeyboardAvoidingView,
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBreakpoint } from '@/hooks/useBreakpoint';
@@ -23,8 +29,21 @@ export function FormScreen({
   const isFooterPinned = isCompact && !isShort;
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = bottom + spacing.lg;
+  const scrollRef = useRef<ScrollView>(null);
+  const footerHeightRef = useRef(Infinity);
+
+  // A result makes the footer taller, which below the fields can be outside the window.
+  function revealTallerFooter({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (!isFooterPinned && layout.height > footerHeightRef.current + sizes.touchTarget) {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
+    footerHeightRef.current = layout.height;
+  }
+
   const footerView = (
-    <View style={[styles.column, styles.footer, { paddingBottom }]}>{footer}</View>
+    <View onLayout={revealTallerFooter} style={[styles.column, styles.footer, { paddingBottom }]}>
+      {footer}
+    </View>
   );
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
@@ -38,7 +57,7 @@ export function FormScreen({
         <View style={styles.column}>
           <DetailHeader title={title} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
           <View style={[styles.column, styles.fields]}>{children}</View>
           {!isFooterPinned && footerView}
         </ScrollView>

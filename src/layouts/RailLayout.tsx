@@ -39,7 +39,7 @@ function NavigationRail({ activeDestination, onSelect }: RailProps): ReactNode {
         destination={destination}
         isActive={destination === activeDestination}
         onPress={() => onSelect(destination)}
-        style={[styles.item, isShort && styles.filling]}
+        style={[styles.item, isShort && styles.shortItem]}
       />
     );
   }
@@ -49,7 +49,7 @@ function NavigationRail({ activeDestination, onSelect }: RailProps): ReactNode {
       role="tablist"
       style={[
         styles.rail,
-        { paddingTop: top + spacing.xs, paddingBottom: bottom, paddingLeft: left },
+        { paddingTop: top + spacing.md, paddingBottom: bottom, paddingLeft: left },
       ]}
     >
       {!isShort && (
@@ -67,7 +67,8 @@ function NavigationRail({ activeDestination, onSelect }: RailProps): ReactNode {
 const styles = StyleSheet.create({
   layout: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   rail: { borderRightWidth: 1, borderRightColor: colors.divider },
-  brand: { alignItems: 'center', paddingTop: spacing.xl, paddingBottom: spacing.xxl },
+  brand: { alignItems: 'center', paddingTop: spacing.lg, paddingBottom: spacing.xxl },
   item: { width: 92, height: 74, flexShrink: 1 },
+  shortItem: { width: 80, flex: 1, gap: 2 },
   filling: { flex: 1 },
 });

@@ -7,20 +7,27 @@ import { colors, opacities } from '@/themes';
 
 import { Screen } from './Screen';
 
+interface SplitViewProps {
+  detail: ReactNode;
+  /** For a screen that has no items at all, whose message then takes the whole width. */
+  isSinglePane?: boolean;
+}
+
 /**
  * A screen whose `children` fill the window, or stand beside `detail` in a wide one. They stay
  * mounted when the width changes, so rotation keeps their state.
  */
 export function SplitView({
   detail,
+  isSinglePane = false,
   children,
-}: PropsWithChildren<{ detail: ReactNode }>): ReactNode {
-  const { isWide } = useBreakpoint();
+}: PropsWithChildren<SplitViewProps>): ReactNode {
+  const isSplit = useBreakpoint().isWide && !isSinglePane;
   return (
     <Screen>
       <View style={styles.panes}>
-        <View style={isWide ? styles.listPane : styles.fillingPane}>{children}</View>
-        {isWide && <View style={styles.fillingPane}>{detail || <EmptyPane />}</View>}
+        <View style={isSplit ? styles.listPane : styles.fillingPane}>{children}</View>
+        {isSplit && <View style={styles.fillingPane}>{detail || <EmptyPane />}</View>}
       </View>
     </Screen>
   );

@@ -15,6 +15,7 @@ import { AppText } from '../AppText';
 import { Artwork } from '../Artwork';
 import { Button } from '../Button';
 import { EventOverline } from '../event/EventOverline';
+import { BANNER_ASPECT_RATIO } from '../programme/ProgrammeLayout';
 import { LiveProgressBar } from '../ProgressBar';
 import { RecordNowButton } from '../recording/RecordNowButton';
 import { Touchable } from '../Touchable';
@@ -30,11 +31,11 @@ interface ChannelHeroProps {
 export function ChannelHero({ channel, isPane }: ChannelHeroProps): ReactNode {
   const { t } = useTranslation(['common', 'channels']);
   const navigation = useNavigation();
-  const { isCompact, isShort } = useBreakpoint();
+  const { isCompact, isWide, isShort } = useBreakpoint();
   const event = useAppSelector(state => selectCurrentEvent(state, channel.uuid));
   const isOffline = useAppSelector(selectIsOffline);
-  const isSideBySide = !isPane && (!isCompact || isShort);
-  const titleVariant = isPane ? 'title' : 'heading';
+  const isSideBySide = !isWide && (!isCompact || isShort);
+  const titleVariant = isCompact || isShort ? 'heading' : 'title';
 
   return (
     <View style={[styles.hero, !isPane && styles.gutter, isSideBySide && styles.sideBySide]}>
@@ -55,7 +56,7 @@ export function ChannelHero({ channel, isPane }: ChannelHeroProps): ReactNode {
             <AppText variant={titleVariant} numberOfLines={2}>
               {formatTitle(event)}
             </AppText>
-            {event.description && (isPane || isSideBySide) ? (
+            {event.description && (isWide || isSideBySide) ? (
               <AppText color="textBody" numberOfLines={2}>
                 {event.description}
               </AppText>
@@ -89,12 +90,12 @@ const styles = StyleSheet.create({
   hero: { gap: spacing.lg, paddingBottom: spacing.sm },
   gutter: { paddingHorizontal: sizes.gutter },
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
-  paneArtwork: { aspectRatio: 2.2 },
+  paneArtwork: { aspectRatio: BANNER_ASPECT_RATIO },
   sideArtwork: { width: '44%', maxWidth: 440 },
   details: { gap: spacing.md },
-  paneDetails: { paddingHorizontal: sizes.gutter, paddingTop: spacing.xs },
+  paneDetails: { paddingHorizontal: spacing.xxl, paddingTop: spacing.sm },
   filling: { flex: 1 },
-  summary: { gap: 6 },
+  summary: { minHeight: sizes.touchTarget, gap: 6 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   growing: { flexGrow: 1 },
   watchButton: { minWidth: 128 },

@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useGuideWindow } from '@/hooks/useGuideWindow';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
@@ -16,6 +18,7 @@ import {
   selectNextEvent,
 } from '@/store/guide/selectors';
 import { guideRefreshRequested } from '@/store/guide/slice';
+import { spacing } from '@/themes';
 import { insertHeadings } from '@/utils/insertHeadings';
 
 import { ConnectionBanner } from '../ConnectionBanner';
@@ -35,6 +38,7 @@ interface ChannelScheduleProps {
 export function ChannelSchedule({ channel, isPane = false }: ChannelScheduleProps): ReactNode {
   const { t } = useTranslation('channels');
   const { formatDay } = useFormatters();
+  const hasHeroColumn = useBreakpoint().isWide && !isPane;
   const listPadding = useListPadding();
   const start = useAppSelector(selectCurrentBlockStart);
   const stop = useAppSelector(selectGuideStop);
@@ -72,6 +76,8 @@ export function ChannelSchedule({ channel, isPane = false }: ChannelScheduleProp
     );
   }
 
+  const hero = <ChannelHero channel={channel} isPane={isPane} />;
+  const rowInset = isPane && styles.paneInset;
   return (
     <>
       {!isPane && (
@@ -81,19 +87,37 @@ export function ChannelSchedule({ channel, isPane = false }: ChannelScheduleProp
           onRetry={refresh}
         />
       )}
-      <FlashList
-        data={items}
-        keyExtractor={getItemKey}
-        getItemType={item => typeof item}
-        renderItem={({ item }) =>
-          typeof item === 'string' ? <SectionLabel title={item} /> : <ScheduleRow event={item} />
-        }
-        ListHeaderComponent={<ChannelHero channel={channel} isPane={isPane} />}
-        ListEmptyComponent={<>{renderEmptySchedule()}</>}
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={refreshControl}
-        contentContainerStyle={listPadding}
-      />
+      <View style={styles.columns}>
+        {hasHeroColumn && (
+          <ScrollView
+            style={styles.column}
+            contentContainerStyle={[styles.heroColumn, listPadding]}
+          >
+            {hero}
+          </ScrollView>
+        )}
+        <View style={styles.column}>
+          <FlashList
+            data={items}
+            keyExtractor={getItemKey}
+            getItemType={item => typeof item}
+            renderItem={({ item }) => (
+              <View style={rowInset}>
+                {typeof item === 'string' ? (
+                  <SectionLabel title={item} />
+                ) : (
+                  <ScheduleRow event={item} />
+                )}
+              </View>
+            )}
+            ListHeaderComponent={hasHeroColumn ? undefined : hero}
+            ListEmptyComponent={<View style={rowInset}>{renderEmptySchedule()}</View>}
+            maintainVisibleContentPosition={{ disabled: true }}
+            refreshControl={refreshControl}
+            contentContainerStyle={listPadding}
+          />
+        </View>
+      </View>
     </>
   );
 }
@@ -101,3 +125,10 @@ export function ChannelSchedule({ channel, isPane = false }: ChannelScheduleProp
 function getItemKey(item: string | EpgEvent): string {
   return typeof item === 'string' ? item : String(item.eventId);
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
+  heroColumn: { paddingTop: spacing.lg },
+  paneInset: { paddingHorizontal: spacing.lg },
+});

@@ -26,11 +26,13 @@ export function FavouriteButton({ channelUuid, variant }: FavouriteButtonProps):
       variant={variant}
       color={isFavourite ? 'warning' : 'text'}
       onPress={() => dispatch(favouriteToggled(channelUuid))}
-      style={isFavourite && styles.favourite}
+      style={[variant !== 'outlined' && styles.disc, isFavourite && styles.favourite]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  favourite: { borderRadius: sizes.radius, backgroundColor: colors.warningSurface },
+  // The border makes the tint smaller than the touch target.
+  disc: { borderRadius: sizes.touchTarget / 2, borderWidth: 4, borderColor: colors.background },
+  favourite: { backgroundColor: colors.warningSurface },
 });

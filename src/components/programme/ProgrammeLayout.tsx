@@ -7,7 +7,7 @@ import { sizes, spacing } from '@/themes';
 import { Artwork, type ArtworkProps } from '../Artwork';
 
 /** Above the text on a tablet, where 16:9 would leave little room for it. */
-const BANNER_ASPECT_RATIO = 2.15;
+export const BANNER_ASPECT_RATIO = 2.15;
 
 /** `stack` has the artwork above the text, and `columns` beside it. */
 export type ProgrammeLayoutName = 'stack' | 'columns';

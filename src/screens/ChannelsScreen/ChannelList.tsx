@@ -37,7 +37,8 @@ export function ChannelList({
   refreshControl,
   onOpenChannel,
 }: ChannelListProps): ReactNode {
-  const { isCompact, isWide, isShort } = useBreakpoint();
+  const { isWide, isShort } = useBreakpoint();
+  const columnCount = useColumnCount();
   const listPadding = useListPadding();
   const listRef = useRef<FlashListRef<Channel>>(null);
   useScrollToTop(listRef);
@@ -85,7 +86,7 @@ export function ChannelList({
     <FlashList
       ref={listRef}
       data={channels}
-      numColumns={isCompact || isWide ? 1 : 2}
+      numColumns={columnCount}
       keyExtractor={channel => channel.uuid}
       renderItem={renderRow}
       onViewableItemsChanged={trackVisibleRows}
@@ -98,6 +99,11 @@ export function ChannelList({
       contentContainerStyle={listPadding}
     />
   );
+}
+
+export function useColumnCount(): number {
+  const { isCompact, isWide } = useBreakpoint();
+  return isCompact || isWide ? 1 : 2;
 }
 
 const styles = StyleSheet.create({

@@ -6,8 +6,8 @@ import { ChannelSchedule } from '@/components/channel/ChannelSchedule';
 import { EmptyChannelList } from '@/components/channel/EmptyChannelList';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { IconButton } from '@/components/IconButton';
+import { PaneSkeleton } from '@/components/programme/PaneSkeleton';
 import { SearchField } from '@/components/SearchField';
-import { SkeletonRows } from '@/components/SkeletonRows';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useAppSelector } from '@/hooks/useStore';
@@ -18,13 +18,14 @@ import {
   selectChannel,
   selectChannelList,
   selectFilteredChannels,
+  selectIsLoadingChannels,
 } from '@/store/channels/selectors';
 import { channelsRefreshRequested } from '@/store/channels/slice';
 import { guideRefreshRequested } from '@/store/guide/slice';
 import { recordingsRefreshRequested } from '@/store/recordings/slice';
 
 import { ChannelList } from './ChannelList';
-import { CHANNEL_ROW_HEIGHT } from './ChannelRow';
+import { ChannelListSkeleton } from './ChannelListSkeleton';
 
 const REFRESH_ACTIONS = [
   channelsRefreshRequested,
@@ -42,6 +43,7 @@ export function ChannelsScreen(): ReactNode {
     isRefreshing,
     failure,
   } = useAppSelector(selectChannelList);
+  const isLoading = useAppSelector(selectIsLoadingChannels);
   const { refresh, refreshControl } = useRefreshControl(isRefreshing, REFRESH_ACTIONS);
 
   // Undefined while the search field is closed. A search covers every channel, whatever the filter.
@@ -71,14 +73,14 @@ export function ChannelsScreen(): ReactNode {
     [isWide, navigation],
   );
 
+  const schedule = selectedChannel && (
+    <ChannelSchedule key={selectedChannel.uuid} channel={selectedChannel} isPane />
+  );
   const hasData = fetchTime !== undefined;
   return (
     <SplitView
-      detail={
-        selectedChannel && (
-          <ChannelSchedule key={selectedChannel.uuid} channel={selectedChannel} isPane />
-        )
-      }
+      detail={isLoading ? <PaneSkeleton /> : schedule}
+      isSinglePane={!isLoading && allChannels.length === 0}
     >
       <TabHeader title={t('title')} isRefreshing={isRefreshing && hasData}>
         {allChannels.length > 0 && (
@@ -107,13 +109,7 @@ export function ChannelsScreen(): ReactNode {
         hasFilters={!isSearching && allChannels.length > 0}
         emptyState={
           <EmptyChannelList
-            skeleton={
-              <SkeletonRows
-                rowCount={10}
-                rowHeight={CHANNEL_ROW_HEIGHT}
-                leadingSize={{ width: 64, height: 48 }}
-              />
-            }
+            skeleton={<ChannelListSkeleton />}
             isSearching={isSearching}
             onClearSearch={() => setSearchText('')}
             onRefresh={refresh}

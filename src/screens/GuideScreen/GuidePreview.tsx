@@ -6,6 +6,7 @@ import { AppText, MAX_FONT_SCALE } from '@/components/AppText';
 import { Artwork } from '@/components/Artwork';
 import { Button } from '@/components/Button';
 import { EventOverline } from '@/components/event/EventOverline';
+import { SummarySkeleton } from '@/components/programme/PaneSkeleton';
 import { LiveProgressBar } from '@/components/ProgressBar';
 import { RecordButton } from '@/components/recording/RecordButton';
 import { SkeletonBlock } from '@/components/SkeletonRows';
@@ -20,6 +21,7 @@ import { ARTWORK_ASPECT_RATIO, sizes, spacing } from '@/themes';
 import { formatTitle } from '@/utils/formatters';
 import { joinDetails } from '@/utils/text';
 
+import type { Size } from './geometry';
 import { useGuideNavigation } from './useGuideNavigation';
 
 const MIN_HEIGHT = 236;
@@ -34,7 +36,7 @@ interface GuidePreviewProps {
 /** Its height does not depend on the event, so that the grid stays under the user's finger. */
 export function GuidePreview({ channel, event }: GuidePreviewProps): ReactNode {
   const { t } = useTranslation(['common', 'guide']);
-  const window = useWindowDimensions();
+  const { width, height } = useArtworkSize();
   const { openEvent, watchChannel } = useGuideNavigation();
   const isOffline = useAppSelector(selectIsOffline);
   const isLive = useAppSelector(state => !event || isRunning(event, selectNowSeconds(state)));
@@ -42,13 +44,6 @@ export function GuidePreview({ channel, event }: GuidePreviewProps): ReactNode {
   const start = useAppSelector(selectCurrentBlockStart);
   const { isLoading } = useGuideWindow([{ channelUuids: [channel.uuid], start, stop: start + 1 }]);
 
-  // Larger text takes its room from the artwork's width and from the grid's height.
-  const textScale = Math.sqrt(Math.min(window.fontScale, MAX_FONT_SCALE));
-  const height = Math.max(window.height * HEIGHT_PER_WINDOW_HEIGHT, MIN_HEIGHT * textScale);
-  const width = Math.min(
-    height * ARTWORK_ASPECT_RATIO,
-    (window.width * MAX_ARTWORK_WIDTH_PER_WINDOW_WIDTH) / textScale,
-  );
   const summary = event
     ? joinDetails(event.episode, event.subtitle, event.description)
     : t('noGuide');
@@ -92,6 +87,30 @@ export function GuidePreview({ channel, event }: GuidePreviewProps): ReactNode {
       />
     </View>
   );
+}
+
+export function GuidePreviewSkeleton(): ReactNode {
+  const artworkSize = useArtworkSize();
+  return (
+    <View style={styles.preview}>
+      <View style={styles.text}>
+        <SummarySkeleton />
+      </View>
+      <SkeletonBlock {...artworkSize} />
+    </View>
+  );
+}
+
+function useArtworkSize(): Size {
+  const window = useWindowDimensions();
+  // Larger text takes its room from the artwork's width and from the grid's height.
+  const textScale = Math.sqrt(Math.min(window.fontScale, MAX_FONT_SCALE));
+  const height = Math.max(window.height * HEIGHT_PER_WINDOW_HEIGHT, MIN_HEIGHT * textScale);
+  const width = Math.min(
+    height * ARTWORK_ASPECT_RATIO,
+    (window.width * MAX_ARTWORK_WIDTH_PER_WINDOW_WIDTH) / textScale,
+  );
+  return { width, height };
 }
 
 const styles = StyleSheet.create({

@@ -2,15 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SkeletonBlock } from '@/components/SkeletonRows';
+import { SkeletonBlock, SkeletonChips } from '@/components/SkeletonRows';
 import { colors, sizes, spacing } from '@/themes';
 
 import { LABEL_PADDING } from './CellLabel';
 import { SkeletonLines } from './EmptyCell';
 import { CELL_SPACING } from './geometry';
 import { useGuideGeometry } from './useGuideGeometry';
-
-const CHIP_WIDTHS = [58, 76, 92, 74];
 
 /** The relative widths of the cells, for each row in turn. */
 const ROW_PATTERNS = [[3, 2], [1], [2, 3], [2, 1]];
@@ -23,9 +21,7 @@ export function GuideSkeleton(): ReactNode {
   return (
     <View role="progressbar" aria-label={t('loading')} accessible style={styles.skeleton}>
       <View style={[styles.chips, { marginBottom: rulerHeight }]}>
-        {CHIP_WIDTHS.map(width => (
-          <SkeletonBlock key={width} width={width} height={36} />
-        ))}
+        <SkeletonChips />
       </View>
       {Array.from({ length: Math.ceil(height / rowHeight) }, (_, rowIndex) => (
         <View key={rowIndex} style={[styles.row, { height: rowHeight }]}>
@@ -45,13 +41,7 @@ export function GuideSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   skeleton: { flex: 1, overflow: 'hidden' },
-  chips: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-    paddingLeft: sizes.gutter,
-  },
+  chips: { paddingTop: spacing.xs },
   row: { flexDirection: 'row' },
   logo: { alignItems: 'center', justifyContent: 'center' },
   cell: {

@@ -9,12 +9,16 @@ import { useAppSelector } from '@/hooks/useStore';
 import { Screen } from '@/layouts/Screen';
 import { TabHeader } from '@/layouts/TabHeader';
 import type { EpgEvent } from '@/models/epgEvent';
-import { selectChannelList, selectFilteredChannels } from '@/store/channels/selectors';
+import {
+  selectChannelList,
+  selectIsLoadingChannels,
+  selectFilteredChannels,
+} from '@/store/channels/selectors';
 import { channelsRefreshRequested } from '@/store/channels/slice';
 import { selectCurrentEvent } from '@/store/guide/selectors';
 
 import { FilterButton } from './FilterButton';
-import { GuidePreview } from './GuidePreview';
+import { GuidePreview, GuidePreviewSkeleton } from './GuidePreview';
 import { GuideSkeleton } from './GuideSkeleton';
 import { GuideTimeline } from './GuideTimeline';
 import { useGuideNavigation } from './useGuideNavigation';
@@ -25,12 +29,14 @@ export function GuideScreen(): ReactNode {
   const { openEvent } = useGuideNavigation();
   const channels = useAppSelector(selectFilteredChannels);
   const { fetchTime, isRefreshing } = useAppSelector(selectChannelList);
+  const isLoading = useAppSelector(selectIsLoadingChannels);
   const { refresh } = useRefreshControl(isRefreshing, [channelsRefreshRequested]);
 
   // Until the user picks a cell, the preview shows what is on the first channel.
   const [pressedEvent, setPressedEvent] = useState<EpgEvent>();
   const pressedChannel = channels.find(channel => channel.uuid === pressedEvent?.channelUuid);
-  const previewChannel = isWide && !isShort ? (pressedChannel ?? channels[0]) : undefined;
+  const hasPreview = isWide && !isShort;
+  const previewChannel = hasPreview ? (pressedChannel ?? channels[0]) : undefined;
   const previewEvent = useAppSelector(
     state =>
       previewChannel &&
@@ -39,7 +45,7 @@ export function GuideScreen(): ReactNode {
 
   const hasChannels = channels.length > 0;
   // The preview takes the place of the header, and a short window needs the height for rows.
-  const hasHeader = !hasChannels || !(isWide || isShort);
+  const hasHeader = !(hasChannels || isLoading) || !(isWide || isShort);
   return (
     <Screen>
       {hasHeader && (
@@ -47,6 +53,7 @@ export function GuideScreen(): ReactNode {
           <FilterButton />
         </TabHeader>
       )}
+      {hasPreview && isLoading && <GuidePreviewSkeleton />}
       {previewChannel && <GuidePreview channel={previewChannel} event={previewEvent} />}
       {hasChannels ? (
         <GuideTimeline

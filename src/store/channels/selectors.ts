@@ -62,3 +62,9 @@ export const selectRecentChannels = createSelector(
   [selectChannelsByUuid, (state: RootState) => state.preferences.recentChannelUuids],
   (channelsByUuid, recentUuids) => recentUuids.flatMap(uuid => channelsByUuid.get(uuid) ?? []),
 );
+
+/** True until the first load of the channels has succeeded or failed. */
+export function selectIsLoadingChannels(state: RootState): boolean {
+  const { fetchTime, failure } = selectChannelList(state);
+  return fetchTime === undefined && failure === undefined;
+}
