@@ -5,6 +5,8 @@ import { startTestRuntime, waitForState } from '@test/support/startTestRuntime';
 import { startTestServer } from '@test/support/startTestServer';
 
 import type { AppRuntime } from '..';
+import { selectIsOffline } from '../connection/selectors';
+import { reconnectRequested } from '../connection/slice';
 import { selectDeviceWatchStates, selectWatchState } from './selectors';
 import { recordingsRefreshRequested, watchStateChanged } from './slice';
 
@@ -55,6 +57,49 @@ it('keeps the position on the device for a 4.0 server', async () => {
   await waitForRecordings(nextRuntime);
 
   expect(getWatchState(nextRuntime)).toEqual(STARTED);
+});
+
+describe('a position that was saved while offline', () => {
+  async function startWithUnsentPosition() {
+    const { server, runtime } = await startApp();
+    server.configure({ isOff: true });
+    saveWatchState(runtime);
+    await waitForState(runtime, selectIsOffline);
+    return { server, runtime };
+  }
+
+  it('is uploaded after the reconnection', async () => {
+    const { server, runtime } = await startWithUnsentPosition();
+    server.configure({ isOff: false });
+
+    runtime.store.dispatch(reconnectRequested());
+    await waitForDeviceStateRemoval(runtime);
+
+    expect(server.state.recordings).toMatchObject([{ playPositionSeconds: 600 }]);
+  });
+
+  it('is uploaded on the next start', async () => {
+    const { server, runtime } = await startWithUnsentPosition();
+    runtime.stop();
+    server.configure({ isOff: false });
+
+    const nextRuntime = await startTestRuntime(runtime.device);
+    await waitForRecordings(nextRuntime);
+    await waitForDeviceStateRemoval(nextRuntime);
+
+    expect(server.state.recordings).toMatchObject([{ playPositionSeconds: 600 }]);
+  });
+
+  it('does not replace a position that another client has stored since', async () => {
+    const { server, runtime } = await startWithUnsentPosition();
+    server.state.recordings = [{ ...recording, playPositionSeconds: 1200 }];
+    server.configure({ isOff: false });
+
+    runtime.store.dispatch(reconnectRequested());
+    await waitForDeviceStateRemoval(runtime);
+
+    expect(server.state.recordings).toMatchObject([{ playPositionSeconds: 1200 }]);
+  });
 });
 
 describe('when the server refuses to store a position', () => {

@@ -1,18 +1,25 @@
-import { put, type SagaGenerator, select, takeEvery } from 'typed-redux-saga';
+import { put, type SagaGenerator, select, take, takeEvery, takeLatest } from 'typed-redux-saga';
 
 import type { Recording, WatchState } from '@/models/recording';
 
 import { callServer, convertError } from '../connection/callServer';
+import { serverConnected } from '../connection/slice';
 import { callCache } from '../effects';
 import { saveInBackground } from '../lifecycle/sagas';
 import { getActiveServer } from '../servers/getActiveServer';
 import { selectHasCapability } from '../servers/selectors';
 import { storeRecording } from './listUpdates';
-import { selectDeviceWatchStates, selectRecordingsByUuid } from './selectors';
-import { deviceWatchStateDiscarded, watchStateChanged, watchStatesRestored } from './slice';
+import { selectDeviceWatchStates, selectRecordingList, selectRecordingsByUuid } from './selectors';
+import {
+  deviceWatchStateDiscarded,
+  recordingList,
+  watchStateChanged,
+  watchStatesRestored,
+} from './slice';
 
 export function* persistWatchStates(): SagaGenerator<void> {
   yield* takeEvery(watchStateChanged, saveWatchState);
+  yield* takeLatest(serverConnected, uploadUnsentWatchStates);
   const { id } = yield* getActiveServer();
   const stored = yield* callCache(database => database.watchStates.getAll(id));
   yield* put(watchStatesRestored(stored ?? {}));
@@ -28,9 +35,7 @@ export function* discardOutdatedWatchStates(
   const currentByUuid = yield* select(selectRecordingsByUuid);
   for (const uuid of Object.keys(yield* select(selectDeviceWatchStates))) {
     const previous = previousByUuid.get(uuid);
-    const current = currentByUuid.get(uuid);
-    const hasMoved = previous?.watchState?.positionSeconds !== current?.watchState?.positionSeconds;
-    if (previous && (!current || hasMoved)) {
+    if (previous && isDeletedOrMoved(previous, currentByUuid.get(uuid))) {
       yield* discardDeviceWatchState(uuid);
     }
   }
@@ -50,6 +55,39 @@ function* saveWatchState({ payload }: ReturnType<typeof watchStateChanged>): Sag
   if (yield* select(selectHasCapability, 'watchState')) {
     yield* uploadWatchState(recordingUuid, watchState);
   }
+}
+
+/** Runs once for each connection, so that a state that the server refuses is not sent repeatedly. */
+function* uploadUnsentWatchStates(): SagaGenerator<void> {
+  if ((yield* select(selectRecordingList)).fetchTime === undefined) {
+    yield* take(recordingList.received);
+  }
+  const previousByUuid = yield* select(selectRecordingsByUuid);
+  for (const uuid of Object.keys(yield* select(selectDeviceWatchStates))) {
+    const previous = previousByUuid.get(uuid);
+    if (previous?.watchState) {
+      yield* uploadUnlessOutdated(previous);
+    }
+  }
+}
+
+function* uploadUnlessOutdated(previous: Recording): SagaGenerator<void> {
+  const { uuid } = previous;
+  try {
+    const current = yield* callServer(({ recordings }, signal) =>
+      recordings.getRecording(uuid, signal),
+    );
+    const watchState = (yield* select(selectDeviceWatchStates))[uuid];
+    if (watchState && !isDeletedOrMoved(previous, current)) {
+      yield* uploadWatchState(uuid, watchState);
+    }
+  } catch (error) {
+    yield* convertError(error);
+  }
+}
+
+function isDeletedOrMoved(previous: Recording, current: Recording | undefined): boolean {
+  return !current || previous.watchState?.positionSeconds !== current.watchState?.positionSeconds;
 }
 
 function* uploadWatchState(recordingUuid: string, watchState: WatchState): SagaGenerator<void> {
