@@ -7,7 +7,7 @@ import type { TvServerClient } from '@/services/tvheadend/TvServerClient';
 import { getActiveClient, getServices } from '../context';
 import { callAbortable } from '../effects';
 import { selectConnectionFailure, selectIsConnecting } from './selectors';
-import { connectionFailed, serverConnected } from './slice';
+import { connectionFailed, requestForbidden, serverConnected } from './slice';
 
 /**
  * Runs `operation` on the active server. It waits for a connection attempt in progress, throws at
@@ -24,6 +24,8 @@ export function* callServer<Result>(
     const isCurrentClient = client === (yield* getActiveClient()).current;
     if (isCurrentClient && (isConnectionFailure(failure) || failure.kind === 'auth')) {
       yield* put(connectionFailed(failure));
+    } else if (isCurrentClient && failure.kind === 'forbidden') {
+      yield* put(requestForbidden());
     }
     throw error;
   }

@@ -1,16 +1,30 @@
-import { delay, put, race, type SagaGenerator, select, take, takeEvery } from 'typed-redux-saga';
+import isEqual from 'fast-deep-equal';
+import {
+  cancel,
+  delay,
+  fork,
+  put,
+  race,
+  type SagaGenerator,
+  select,
+  take,
+  takeEvery,
+} from 'typed-redux-saga';
 
 import { STABLE_CONNECTION_MS } from '@/configs/connection';
 import type { Failure } from '@/models/failure';
+import type { Server } from '@/models/server';
+import type { AppServices } from '@/services/AppServices';
+import type { TvServerClient } from '@/services/tvheadend/TvServerClient';
 
 import { getActiveClient, getServices } from '../context';
 import { callAbortable, callCache } from '../effects';
 import { selectIsForeground } from '../lifecycle/selectors';
 import { appForegrounded } from '../lifecycle/slice';
 import { getActiveServer } from '../servers/getActiveServer';
-import { convertError } from './callServer';
+import { callServer, convertError } from './callServer';
 import { calculateRetryDelayMs } from './retryDelay';
-import { connectionFailed, reconnectRequested, serverConnected } from './slice';
+import { connectionFailed, reconnectRequested, requestForbidden, serverConnected } from './slice';
 
 /** Keeps the active server connected. Every connection detects the version and rights again. */
 export function* maintainConnection(): SagaGenerator<void> {
@@ -26,22 +40,51 @@ export function* maintainConnection(): SagaGenerator<void> {
 }
 
 function* connectUntilFailure(): SagaGenerator<Failure> {
-  const { secrets, connectTvServer } = yield* getServices();
+  const services = yield* getServices();
   const activeClient = yield* getActiveClient();
   const server = yield* getActiveServer();
   try {
-    const client = yield* callAbortable(async signal =>
-      connectTvServer({ ...server, password: await secrets.getPassword(server.id) }, signal),
-    );
-    activeClient.current = client;
-    yield* put(serverConnected(client.info));
-    return (yield* take(connectionFailed)).payload;
+    yield* activateClient(yield* callAbortable(signal => signIn(services, server, signal)));
+    const infoTask = yield* fork(watchServerInfo);
+    const { payload: failure } = yield* take(connectionFailed);
+    yield* cancel(infoTask);
+    return failure;
   } catch (error) {
     const failure = yield* convertError(error);
     yield* put(connectionFailed(failure));
     return failure;
   } finally {
     activeClient.current = undefined;
+  }
+}
+
+async function signIn(
+  { secrets, connectTvServer }: AppServices,
+  server: Server,
+  signal: AbortSignal,
+): Promise<TvServerClient> {
+  return connectTvServer({ ...server, password: await secrets.getPassword(server.id) }, signal);
+}
+
+function* activateClient(client: TvServerClient): SagaGenerator<void> {
+  (yield* getActiveClient()).current = client;
+  yield* put(serverConnected(client.info));
+}
+
+/** The server does not announce a change of rights, so they are read again when one is likely. */
+function* watchServerInfo(): SagaGenerator<void> {
+  const services = yield* getServices();
+  while (true) {
+    yield* take([requestForbidden, appForegrounded]);
+    const server = yield* getActiveServer();
+    try {
+      const client = yield* callServer((_client, signal) => signIn(services, server, signal));
+      if (!isEqual(client.info, server.info)) {
+        yield* activateClient(client);
+      }
+    } catch (error) {
+      yield* convertError(error);
+    }
   }
 }
 

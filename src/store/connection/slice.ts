@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Failure } from '@/models/failure';
 import type { ServerInfo } from '@/models/server';
@@ -12,6 +12,9 @@ interface ConnectionState {
 }
 
 const initialState: ConnectionState = { isConnecting: true, connectionCount: 0 };
+
+/** The server accepted the login, but refused a request for lack of a right. */
+export const requestForbidden = createAction('connection/requestForbidden');
 
 export const connectionSlice = createSlice({
   name: 'connection',
