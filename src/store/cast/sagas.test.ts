@@ -4,6 +4,7 @@ import { createTestDevice, saveActiveServer } from '@test/support/createTestDevi
 import { startTestRuntime, waitForState } from '@test/support/startTestRuntime';
 import { startTestServer } from '@test/support/startTestServer';
 
+import { activeServerChanged } from '../servers/slice';
 import { selectCastFailureCount, selectCastReceiver, selectCastSession } from './selectors';
 import { castRequested, castStopRequested } from './slice';
 
@@ -41,6 +42,15 @@ it('stops the receiver on request', async () => {
   await requestCast('news');
 
   dispatch(castStopRequested());
+
+  expect(cast.activeUrl).toBeUndefined();
+});
+
+it('stops the receiver when its server is no longer the active one', async () => {
+  const { cast, dispatch, requestCast } = await startCastRuntime();
+  await requestCast('news');
+
+  dispatch(activeServerChanged(undefined));
 
   expect(cast.activeUrl).toBeUndefined();
 });

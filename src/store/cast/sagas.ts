@@ -1,10 +1,19 @@
 import { buffers, eventChannel } from 'redux-saga';
-import { call, put, type SagaGenerator, select, take, takeLatest } from 'typed-redux-saga';
+import {
+  call,
+  put,
+  type SagaGenerator,
+  select,
+  take,
+  takeEvery,
+  takeLatest,
+} from 'typed-redux-saga';
 
 import type { CastEvent, CastService } from '@/services/cast/CastService';
 
 import { callServer } from '../connection/callServer';
 import { getServices } from '../context';
+import { activeServerChanged } from '../servers/slice';
 import { selectCastSession } from './selectors';
 import {
   castFailed,
@@ -20,7 +29,15 @@ export function* watchCast(): SagaGenerator<void> {
     return;
   }
   yield* takeLatest([castRequested, castStopRequested, castFailed], applySession, cast);
+  yield* takeEvery(activeServerChanged, stopSession);
   yield* forwardCastEvents(cast);
+}
+
+/** The target of a session means nothing on another server, and a deleted one offers no Stop. */
+function* stopSession(): SagaGenerator<void> {
+  if (yield* select(selectCastSession)) {
+    yield* put(castStopRequested());
+  }
 }
 
 function* forwardCastEvents(cast: CastService): SagaGenerator<void> {
