@@ -50,25 +50,33 @@ export function RootNavigator(): ReactNode {
           </Stack.Screen>
         )}
         <Stack.Screen name="Servers" component={ServersScreen} />
-        <Stack.Screen name="ServerForm" component={ServerFormScreen} />
+        <Stack.Screen
+          name="ServerForm"
+          component={ServerFormScreen}
+          // A rejected login must not hand its server to an open form that has other values.
+          getId={({ params }) => params?.serverId}
+        />
         <Stack.Screen name="MediaCentreForm" component={MediaCentreFormScreen} />
-        <Stack.Screen
-          name="PlaySheet"
-          component={PlaySheetScreen}
-          // A contained modal stays below the dialogs and toasts on iOS.
-          options={{ presentation: 'containedTransparentModal', animation: 'fade' }}
-        />
-        <Stack.Screen
-          name="Player"
-          component={PlayerScreen}
-          options={{
-            presentation: 'card',
-            animation: 'fade',
-            autoHideHomeIndicator: true,
-            // From iOS 26 a back swipe starts anywhere by default, also on the seek bar.
-            fullScreenGestureEnabled: false,
-          }}
-        />
+        {/* The key closes these screens when their server changes. */}
+        <Stack.Group navigationKey={String(activationCount)}>
+          <Stack.Screen
+            name="PlaySheet"
+            component={PlaySheetScreen}
+            // A contained modal stays below the dialogs and toasts on iOS.
+            options={{ presentation: 'containedTransparentModal', animation: 'fade' }}
+          />
+          <Stack.Screen
+            name="Player"
+            component={PlayerScreen}
+            options={{
+              presentation: 'card',
+              animation: 'fade',
+              autoHideHomeIndicator: true,
+              // From iOS 26 a back swipe starts anywhere by default, also on the seek bar.
+              fullScreenGestureEnabled: false,
+            }}
+          />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -2,7 +2,15 @@ import { WRONG_PASSWORD } from '@dev/credentials';
 import { createChannel, createEvent, createRecording, getNowSeconds } from '@test/standInServer';
 import { createTestDevice, saveActiveServer } from '@test/support/createTestDevice';
 import { openPlaySheet } from '@test/support/openPlaySheet';
-import { launchApp, press, pullToRefresh, renderApp, typeText } from '@test/support/renderApp';
+import { playChannel, pressControl } from '@test/support/player';
+import {
+  changeAppState,
+  launchApp,
+  press,
+  pullToRefresh,
+  renderApp,
+  typeText,
+} from '@test/support/renderApp';
 import { fillServerForm, openServers } from '@test/support/serverForm';
 import { startTestServer } from '@test/support/startTestServer';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -111,4 +119,34 @@ describe('after the password has changed on the server', () => {
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
   });
+});
+
+it('keeps the form of another server apart from the form of a rejected login', async () => {
+  const device = await createTestDevice();
+  const server = await startServerWithChannel('Terra');
+  await saveActiveServer(device, await startServerWithChannel('Kite'), { name: 'Cabin' });
+  await saveActiveServer(device, server);
+  await launchApp(device);
+  await findChannel('Terra');
+  await openServers();
+  await press('Options for Cabin');
+  await press('Edit');
+  await screen.findByDisplayValue('Cabin');
+  server.configure({ passwords: { admin: WRONG_PASSWORD } });
+
+  changeAppState('background');
+  changeAppState('active');
+
+  expect(await screen.findByDisplayValue('Living room')).toBeVisible();
+});
+
+it('does not restart the player after the server has been edited above it', async () => {
+  const { server } = await playChannel();
+  server.configure({ passwords: { admin: WRONG_PASSWORD } });
+  pressControl('Next channel');
+  await typeText('Password', WRONG_PASSWORD);
+
+  await press('Save');
+
+  expect(await screen.findByRole('tab', { name: 'Channels' })).toBeSelected();
 });
