@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useGoBack } from '@/hooks/useGoBack';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { spacing } from '@/themes';
@@ -11,10 +12,11 @@ import { spacing } from '@/themes';
 export function DetailHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <View style={styles.header}>
       {navigation.canGoBack() ? (
-        <IconButton icon="arrow-left" label={t('back')} onPress={() => navigation.goBack()} />
+        <IconButton icon="arrow-left" label={t('back')} onPress={goBack} />
       ) : (
         <View style={styles.gutter} />
       )}

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useGoBack } from '@/hooks/useGoBack';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import type { ProgrammeLayoutName } from '@/components/programme/ProgrammeLayout';
@@ -23,7 +23,7 @@ interface ProgrammeScreenProps {
 /** A pushed screen that starts with artwork. Its title bar fades in as the content scrolls. */
 export function ProgrammeScreen({ title, renderContent }: ProgrammeScreenProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { width, height } = useWindowDimensions();
   const listPadding = useListPadding();
   const [scrollOffset] = useState(() => new Animated.Value(0));
@@ -40,7 +40,7 @@ export function ProgrammeScreen({ title, renderContent }: ProgrammeScreenProps):
           icon="arrow-left"
           label={t('back')}
           variant="overlay"
-          onPress={() => navigation.goBack()}
+          onPress={goBack}
           style={styles.backButton}
         />
         <Animated.ScrollView

@@ -21,14 +21,18 @@ export function AiringRow({ event, children }: PropsWithChildren<{ event: EpgEve
   const channelName = useAppSelector(state => selectChannel(state, event.channelUuid)?.name);
   const time = formatDayAndTime(event.start);
   const details = joinDetails(channelName, event.episode ?? event.subtitle);
+
+  /** `navigate` would replace the event of an Event detail screen instead of adding a screen. */
+  function openDetail(): void {
+    // The second tap of a double tap finds this screen covered.
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.push('EventDetail', { event }));
+    }
+  }
+
   return (
     <View role="listitem" style={styles.row}>
-      <Touchable
-        label={joinDetails(time, details)}
-        // `navigate` would replace the event of an Event detail screen instead of adding a screen.
-        onPress={() => navigation.dispatch(StackActions.push('EventDetail', { event }))}
-        style={styles.text}
-      >
+      <Touchable label={joinDetails(time, details)} onPress={openDetail} style={styles.text}>
         <AppText variant="rowTitle" isTabular>
           {time}
         </AppText>

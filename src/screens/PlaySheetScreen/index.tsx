@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useGoBack } from '@/hooks/useGoBack';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { EmptyState } from '@/components/EmptyState';
 import { Sheet } from '@/components/Sheet';
@@ -23,13 +24,7 @@ export function PlaySheetScreen({ navigation, route }: ScreenProps<'PlaySheet'>)
   const [chosenProfile, setChosenProfile] = useState(route.params.target.profile);
   const profile = chosenProfile ?? defaultProfile;
   const target: StreamTarget = kind === 'channel' ? { kind, uuid, profile } : { kind, uuid };
-
-  /** A target can finish after the user has left the sheet, and must not close another screen. */
-  function closeSheet(): void {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
+  const closeSheet = useGoBack();
 
   if (!summary) {
     return (
