@@ -82,11 +82,6 @@ export function isPlayable({ status, filesize }: Recording): boolean {
   return status === 'recording' || (status !== 'scheduled' && filesize !== undefined);
 }
 
-/** The planned length of the file. That of a stopped recording is shorter. */
-export function getRecordedSeconds({ paddedRange }: Recording): number {
-  return paddedRange.stop - paddedRange.start;
-}
-
 /** Servers before 4.0 give no event id, and a reloaded guide has new ones. */
 export function isRecordingOfEvent(recording: Recording, event: PlannedRecording): boolean {
   const hasSameId = event.eventId !== undefined && recording.eventId === event.eventId;

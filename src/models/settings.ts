@@ -16,11 +16,18 @@ export interface Settings {
 
 export const DEFAULT_SETTINGS: Settings = { videoEngine: 'automatic', epgDays: 3, logCap: 500 };
 
+export interface RecordingDuration {
+  recordingUuid: string;
+  durationSeconds: number;
+}
+
 /** What the app remembers about the use of one server. Lists are ordered newest first. */
 export interface ServerPreferences {
   favouriteChannelUuids: string[];
   recentChannelUuids: string[];
   recentSearches: string[];
+  /** The server reports only the planned times, so a file's length is known once it has played. */
+  recordingDurations: RecordingDuration[];
   /** The engine that was found to play this server's streams. */
   videoEngine?: VideoEngineId;
 }
@@ -29,4 +36,5 @@ export const DEFAULT_SERVER_PREFERENCES: ServerPreferences = {
   favouriteChannelUuids: [],
   recentChannelUuids: [],
   recentSearches: [],
+  recordingDurations: [],
 };

@@ -5,6 +5,11 @@ export interface StreamTarget {
   profile?: string;
 }
 
+/** A 3.x server numbers its channels and its recordings separately, so `uuid` alone is ambiguous. */
+export function isSameSource(first: StreamTarget, second: StreamTarget): boolean {
+  return first.kind === second.kind && first.uuid === second.uuid;
+}
+
 /** A stream with the title that another app or device shows for it. */
 export interface NamedStream {
   target: StreamTarget;

@@ -2,7 +2,6 @@ import { t } from 'i18next';
 
 import { SECONDS_PER_MINUTE } from '@/configs/time';
 import {
-  getRecordedSeconds,
   getWatchStatus,
   type Recording,
   type RecordingPadding,
@@ -14,12 +13,12 @@ import { formatDuration } from './formatters';
 import { joinDetails } from './text';
 
 /** `New`, `18 min left` or `Watched`. */
-export function describeWatchState(recording: Recording, watchState: WatchState): string {
+export function describeWatchState(watchState: WatchState, recordedSeconds: number): string {
   const status = getWatchStatus(watchState);
   if (status !== 'started') {
     return t(`recordings:watchStatus.${status}`);
   }
-  const remainingSeconds = getRecordedSeconds(recording) - watchState.positionSeconds;
+  const remainingSeconds = recordedSeconds - watchState.positionSeconds;
   return t('timeLeft', {
     duration: formatDuration(Math.max(remainingSeconds, SECONDS_PER_MINUTE)),
   });

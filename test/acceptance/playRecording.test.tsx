@@ -48,6 +48,27 @@ it('keeps the credentials of the stream out of the store', async () => {
   expect(storeText).not.toContain(headers.Authorization ?? url);
 });
 
+it('shows the recording, and not the channel with the same id, on 3.4', async () => {
+  const app = await openRecording({ title: 'The Old Forest' }, { standIn: { version: '3.4' } });
+
+  emitVideoEvents(await waitForStream(app), { type: 'playing' });
+
+  expect(screen.getByRole('heading', { name: 'The Old Forest' })).toBeOnTheScreen();
+});
+
+it('counts the time left from the file of a recording that was stopped early', async () => {
+  const stream = await waitForStream(await openRecording());
+  emitVideoEvents(
+    stream,
+    { type: 'playing' },
+    { type: 'progressed', positionSeconds: 300, durationSeconds: 720 },
+  );
+
+  pressControl('Close player');
+
+  expect(await screen.findAllByText(/\b7 min left/)).not.toEqual([]);
+});
+
 describe('a recording that another client left at 10:00', () => {
   it.each([
     ['Resume from 10:00', 600],

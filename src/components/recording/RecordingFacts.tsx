@@ -8,7 +8,11 @@ import { useAppSelector } from '@/hooks/useStore';
 import { getWatchStatus, isPlayable, isUpcoming, type Recording } from '@/models/recording';
 import { applyPadding } from '@/models/recordingOverlap';
 import { selectIsOffline } from '@/store/connection/selectors';
-import { selectSeriesRules, selectWatchState } from '@/store/recordings/selectors';
+import {
+  selectSeriesRules,
+  selectRecordedSeconds,
+  selectWatchState,
+} from '@/store/recordings/selectors';
 import { colors, sizes, spacing } from '@/themes';
 import { describeWatchState } from '@/utils/describeRecording';
 import { formatDuration } from '@/utils/formatters';
@@ -48,10 +52,11 @@ function WatchFact({ recording }: { recording: Recording }): ReactNode {
   const { t } = useTranslation('recordings');
   const { markWatched } = useRecordingActions(recording.uuid);
   const watchState = useAppSelector(state => selectWatchState(state, recording.uuid));
+  const recordedSeconds = useAppSelector(state => selectRecordedSeconds(state, recording));
   const isOffline = useAppSelector(selectIsOffline);
   const isWatched = getWatchStatus(watchState) === 'watched';
   return (
-    <Fact name={t('detail.status')} value={describeWatchState(recording, watchState)}>
+    <Fact name={t('detail.status')} value={describeWatchState(watchState, recordedSeconds)}>
       <Button
         title={t(isWatched ? 'watchStatus.markUnwatched' : 'watchStatus.markWatched')}
         icon={isWatched ? 'eye-off' : 'eye'}

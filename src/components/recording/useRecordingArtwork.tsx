@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { useAppSelector } from '@/hooks/useStore';
-import { getRecordedSeconds, type Recording } from '@/models/recording';
+import type { Recording } from '@/models/recording';
 import { selectChannel } from '@/store/channels/selectors';
-import { selectWatchState } from '@/store/recordings/selectors';
+import { selectRecordedSeconds, selectWatchState } from '@/store/recordings/selectors';
 
 import type { ArtworkProps } from '../Artwork';
 import { LiveProgressBar, ProgressBar } from '../ProgressBar';
@@ -23,9 +23,10 @@ function RecordingProgress({ recording }: { recording: Recording }): ReactNode {
   const positionSeconds = useAppSelector(
     state => selectWatchState(state, recording.uuid).positionSeconds,
   );
+  const recordedSeconds = useAppSelector(state => selectRecordedSeconds(state, recording));
   if (recording.status === 'recording') {
     return <LiveProgressBar range={recording} />;
   }
-  const fraction = Math.min(positionSeconds / getRecordedSeconds(recording), 1);
+  const fraction = Math.min(positionSeconds / recordedSeconds, 1);
   return positionSeconds > 0 && <ProgressBar fraction={fraction} />;
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { isSameSource } from '@/models/stream';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -22,7 +23,9 @@ export function CastRows({ stream, disabled, onSent }: TargetRowProps): ReactNod
   }
   const { name } = receiver;
   const isCastingStream =
-    session?.target.uuid === stream.target.uuid && session.target.profile === stream.target.profile;
+    session &&
+    isSameSource(session.target, stream.target) &&
+    session.target.profile === stream.target.profile;
 
   function startCast(): void {
     dispatch(castRequested(stream));

@@ -6,13 +6,16 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNowAndNextWindow } from '@/hooks/useGuideWindow';
 import { useAppSelector } from '@/hooks/useStore';
 import { calculateProgress } from '@/models/epgEvent';
-import { getRecordedSeconds } from '@/models/recording';
 import type { StreamTarget } from '@/models/stream';
 import { selectChannel } from '@/store/channels/selectors';
 import { selectCurrentEvent, selectIsCurrentBlockLoaded } from '@/store/guide/selectors';
 import { selectNowSeconds } from '@/store/lifecycle/selectors';
 import { selectMux } from '@/store/muxes/selectors';
-import { selectRecording, selectWatchState } from '@/store/recordings/selectors';
+import {
+  selectRecordedSeconds,
+  selectRecording,
+  selectWatchState,
+} from '@/store/recordings/selectors';
 import { formatMuxTitle } from '@/utils/formatMuxTitle';
 import { formatDuration, formatTitle } from '@/utils/formatters';
 import { joinDetails } from '@/utils/text';
@@ -68,11 +71,14 @@ function useRecordingSummary(uuid: string): StreamSummary | undefined {
   const recording = useAppSelector(state => selectRecording(state, uuid));
   const channel = useAppSelector(state => recording && selectChannel(state, recording.channelUuid));
   const positionSeconds = useAppSelector(state => selectWatchState(state, uuid).positionSeconds);
+  const recordedSeconds = useAppSelector(state =>
+    recording ? selectRecordedSeconds(state, recording) : 0,
+  );
   if (!recording) {
     return undefined;
   }
   const title = formatTitle(recording);
-  const fileRange = { start: 0, stop: getRecordedSeconds(recording) };
+  const fileRange = { start: 0, stop: recordedSeconds };
   return {
     heading: title,
     caption: joinDetails(

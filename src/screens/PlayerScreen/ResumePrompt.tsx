@@ -9,9 +9,9 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { ProgressBar } from '@/components/ProgressBar';
 import { useAppSelector } from '@/hooks/useStore';
-import { getRecordedSeconds } from '@/models/recording';
 import type { StreamTarget } from '@/models/stream';
 import { selectChannel } from '@/store/channels/selectors';
+import { selectRecordedSeconds } from '@/store/recordings/selectors';
 import { colors, spacing } from '@/themes';
 import { formatPosition } from '@/utils/formatPosition';
 import { joinDetails } from '@/utils/text';
@@ -32,6 +32,9 @@ export function ResumePrompt({ target, resumeSeconds, onChoose }: ResumePromptPr
   const { overlayPadding, isPortrait, isTablet } = usePlayerLayout();
   const { title, origin, recording } = usePlayerSubject(target);
   const channel = useAppSelector(state => recording && selectChannel(state, recording.channelUuid));
+  const recordedSeconds = useAppSelector(
+    state => recording && selectRecordedSeconds(state, recording),
+  );
   const episodeDetails = joinDetails(recording?.episode, recording?.subtitle);
   return (
     <View style={styles.screen}>
@@ -48,9 +51,9 @@ export function ResumePrompt({ target, resumeSeconds, onChoose }: ResumePromptPr
             {title}
           </AppText>
           {episodeDetails ? <AppText color="textBody">{episodeDetails}</AppText> : null}
-          {recording && (
+          {recordedSeconds !== undefined && (
             <ProgressBar
-              fraction={Math.min(resumeSeconds / getRecordedSeconds(recording), 1)}
+              fraction={Math.min(resumeSeconds / recordedSeconds, 1)}
               style={styles.progress}
             />
           )}

@@ -17,7 +17,7 @@ export function usePlaybackSession(target: StreamTarget, startSeconds: number): 
 
   useEffect(() => {
     const state = store.getState();
-    const recording = selectRecording(state, target.uuid);
+    const recording = target.kind === 'recording' ? selectRecording(state, target.uuid) : undefined;
     const engineId = selectVideoEngine({
       platform: Platform.OS,
       fileExtension: recording?.fileExtension,

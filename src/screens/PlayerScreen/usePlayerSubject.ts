@@ -44,7 +44,7 @@ export function usePlayerSubject({ kind, uuid }: StreamTarget): PlayerSubject {
   const mux = useAppSelector(state => selectMux(state, uuid));
   useNowAndNextWindow(useMemo(() => (kind === 'channel' ? [uuid] : []), [kind, uuid]));
 
-  if (channel) {
+  if (kind === 'channel' && channel) {
     const number = formatChannelNumber(channel.number);
     return {
       title: event ? formatTitle(event) : channel.name,
@@ -56,7 +56,7 @@ export function usePlayerSubject({ kind, uuid }: StreamTarget): PlayerSubject {
       nextEvent,
     };
   }
-  if (recording) {
+  if (kind === 'recording' && recording) {
     const origin = joinDetails(recording.channelName, formatters.formatDayAndTime(recording.start));
     return { title: formatTitle(recording), origin, recording, programme: recording };
   }

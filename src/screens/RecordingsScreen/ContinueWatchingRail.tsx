@@ -8,7 +8,11 @@ import { useRecordingActions } from '@/hooks/useRecordingActions';
 import { useAppSelector } from '@/hooks/useStore';
 import type { Recording } from '@/models/recording';
 import { selectIsOffline } from '@/store/connection/selectors';
-import { selectStartedRecordings, selectWatchState } from '@/store/recordings/selectors';
+import {
+  selectStartedRecordings,
+  selectRecordedSeconds,
+  selectWatchState,
+} from '@/store/recordings/selectors';
 import { describeWatchState } from '@/utils/describeRecording';
 import { formatTitle } from '@/utils/formatters';
 import { joinDetails } from '@/utils/text';
@@ -30,9 +34,10 @@ function ResumeCard({ recording }: { recording: Recording }): ReactNode {
   const { play, openDetail } = useRecordingActions(recording.uuid);
   const isOffline = useAppSelector(selectIsOffline);
   const watchState = useAppSelector(state => selectWatchState(state, recording.uuid));
+  const recordedSeconds = useAppSelector(state => selectRecordedSeconds(state, recording));
   const artwork = useRecordingArtwork(recording);
   const title = formatTitle(recording);
-  const caption = joinDetails(recording.episode, describeWatchState(recording, watchState));
+  const caption = joinDetails(recording.episode, describeWatchState(watchState, recordedSeconds));
   return (
     <ProgrammeCard
       {...artwork}

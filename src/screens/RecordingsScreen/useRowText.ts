@@ -4,7 +4,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import { getWatchStatus, type Recording } from '@/models/recording';
 import type { RecordingRowContext } from '@/models/recordingSections';
-import { selectWatchState } from '@/store/recordings/selectors';
+import { selectRecordedSeconds, selectWatchState } from '@/store/recordings/selectors';
 import { describeRecordingFailure, describeWatchState } from '@/utils/describeRecording';
 import { formatDuration, formatTitle } from '@/utils/formatters';
 import { joinDetails } from '@/utils/text';
@@ -23,6 +23,7 @@ export function useRowText(recording: Recording, context: RecordingRowContext): 
   const { t } = useTranslation(['recordings', 'common']);
   const { formatBytes, formatDayAndTime, formatTime } = useFormatters();
   const watchState = useAppSelector(state => selectWatchState(state, recording.uuid));
+  const recordedSeconds = useAppSelector(state => selectRecordedSeconds(state, recording));
   const { channelName, start, stop, filesize } = recording;
   const size = filesize === undefined ? '' : formatBytes(filesize);
   const episode = joinDetails(recording.episode, recording.subtitle);
@@ -40,7 +41,7 @@ export function useRowText(recording: Recording, context: RecordingRowContext): 
       case 'completed':
         return {
           details: joinDetails(context !== 'episode' && recording.episode, size),
-          status: describeWatchState(recording, watchState),
+          status: describeWatchState(watchState, recordedSeconds),
           statusColor: getWatchStatus(watchState) === 'new' ? 'accent' : 'textMuted',
         };
       case 'failed':

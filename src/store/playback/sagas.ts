@@ -5,7 +5,11 @@ import { HEADER_LIFETIME_MS, TICKET_LIFETIME_MS } from '@/configs/playback';
 import type { WatchState } from '@/models/recording';
 
 import { getServices } from '../context';
-import { channelWatched, videoEngineRemembered } from '../preferences/slice';
+import {
+  channelWatched,
+  recordingDurationMeasured,
+  videoEngineRemembered,
+} from '../preferences/slice';
 import { selectRecording, selectWatchState } from '../recordings/selectors';
 import { watchStateChanged } from '../recordings/slice';
 import { getActiveServer } from '../servers/getActiveServer';
@@ -112,6 +116,10 @@ function* saveWatchState(playback: PlaybackState): SagaGenerator<void> {
   const { kind, uuid: recordingUuid } = playback.target;
   if (kind !== 'recording' || !playback.hasPlayed) {
     return;
+  }
+  const { durationSeconds, isGrowing } = playback;
+  if (durationSeconds && !isGrowing) {
+    yield* put(recordingDurationMeasured({ recordingUuid, durationSeconds }));
   }
   const recording = yield* select(selectRecording, recordingUuid);
   const saved = yield* select(selectWatchState, recordingUuid);

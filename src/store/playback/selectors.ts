@@ -1,13 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { isSameSource } from '@/models/stream';
 import type { Channel } from '@/models/channel';
-import { getRecordedSeconds } from '@/models/recording';
 import type { MediaTrack, TrackSelection } from '@/models/video';
 
 import { selectCastSession } from '../cast/selectors';
 import type { CastSession } from '../cast/slice';
 import { selectChannels, selectFilteredChannels } from '../channels/selectors';
-import { selectRecording } from '../recordings/selectors';
+import { selectRecordedSeconds, selectRecording } from '../recordings/selectors';
 import type { RootState } from '../rootReducer';
 import { selectSettings } from '../settings/selectors';
 import type { PlaybackState } from './playbackState';
@@ -58,13 +58,15 @@ export function selectAdjacentChannel(state: RootState, step: 1 | -1): Channel |
 /** Undefined unless the cast session is for the target of the player. */
 export function selectCastStatus(state: RootState): CastSession['status'] | undefined {
   const session = selectCastSession(state);
-  return session?.target.uuid === state.playback?.target.uuid ? session?.status : undefined;
+  const target = state.playback?.target;
+  return session && target && isSameSource(session.target, target) ? session.status : undefined;
 }
 
 /** The expected length of the recording stands in while the engine reports no duration. */
 export function selectDurationSeconds(state: RootState): number {
   const { target, positionSeconds = 0, durationSeconds } = state.playback ?? {};
   const recording = target && selectRecording(state, target.uuid);
-  const lengthSeconds = durationSeconds ?? (recording ? getRecordedSeconds(recording) : 0);
+  const lengthSeconds =
+    durationSeconds ?? (recording ? selectRecordedSeconds(state, recording) : 0);
   return Math.max(Math.floor(lengthSeconds), positionSeconds);
 }

@@ -1,9 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { DEFAULT_SERVER_PREFERENCES, type ServerPreferences } from '@/models/settings';
+import {
+  DEFAULT_SERVER_PREFERENCES,
+  type RecordingDuration,
+  type ServerPreferences,
+} from '@/models/settings';
 import type { VideoEngineId } from '@/models/video';
 
 const MAX_RECENT_COUNT = 10;
+const MAX_RECORDING_DURATION_COUNT = 100;
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
@@ -25,6 +30,15 @@ export const preferencesSlice = createSlice({
     recentSearchesCleared(state) {
       state.recentSearches = [];
     },
+    recordingDurationMeasured(state, { payload }: PayloadAction<RecordingDuration>) {
+      const otherDurations = state.recordingDurations.filter(
+        ({ recordingUuid }) => recordingUuid !== payload.recordingUuid,
+      );
+      state.recordingDurations = [payload, ...otherDurations].slice(
+        0,
+        MAX_RECORDING_DURATION_COUNT,
+      );
+    },
     videoEngineRemembered(state, { payload }: PayloadAction<VideoEngineId | undefined>) {
       state.videoEngine = payload;
     },
@@ -41,5 +55,6 @@ export const {
   channelWatched,
   searchRemembered,
   recentSearchesCleared,
+  recordingDurationMeasured,
   videoEngineRemembered,
 } = preferencesSlice.actions;

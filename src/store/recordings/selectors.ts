@@ -17,6 +17,7 @@ import { splitIntoSegments } from '@/models/recordingSections';
 
 import type { CachedListState } from '../cachedList';
 import { selectNowSeconds } from '../lifecycle/selectors';
+import { selectPreferences } from '../preferences/selectors';
 import type { RootState } from '../rootReducer';
 import type { DeviceWatchStates } from './slice';
 
@@ -91,6 +92,14 @@ export function selectDeviceWatchStates(state: RootState): DeviceWatchStates {
 export function selectWatchState(state: RootState, recordingUuid: string): WatchState {
   const recording = selectRecording(state, recordingUuid) ?? { uuid: recordingUuid };
   return resolveWatchState(recording, selectDeviceWatchStates(state));
+}
+
+/** The length of the file. Until it has played, the planned length stands in for it. */
+export function selectRecordedSeconds(state: RootState, { uuid, paddedRange }: Recording): number {
+  const measured = selectPreferences(state).recordingDurations.find(
+    ({ recordingUuid }) => recordingUuid === uuid,
+  );
+  return measured?.durationSeconds ?? paddedRange.stop - paddedRange.start;
 }
 
 export const selectRecordingSegments = createSelector([selectRecordings], splitIntoSegments);
