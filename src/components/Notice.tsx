@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { type ColorName, colors, sizes, spacing } from '@/themes';
 
@@ -16,6 +22,9 @@ const TONES: Record<NoticeTone, { fill: ColorName; iconColor: ColorName; icon: I
   info: { fill: 'surfaceActive', iconColor: 'accent', icon: 'info' },
 };
 
+/** With less width for the text, the action moves below it. */
+const MIN_TEXT_WIDTH = 160;
+
 interface NoticeProps {
   tone: NoticeTone;
   title: string;
@@ -29,20 +38,23 @@ interface NoticeProps {
 /** A tinted panel that reports a result or a condition. */
 export function Notice({ tone, title, message, icon, action, style }: NoticeProps): ReactNode {
   const { fill, iconColor, icon: toneIcon } = TONES[tone];
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill] }, style]}>
       <Icon name={icon ?? toneIcon} color={iconColor} />
-      <View role="alert" aria-live="polite" accessible style={styles.text}>
-        <AppText variant="label" style={styles.title}>
-          {title}
-        </AppText>
-        {message ? (
-          <AppText variant="caption" color="textBody">
-            {message}
+      <View style={styles.body}>
+        <View role="alert" aria-live="polite" accessible style={[styles.text, { flexBasis }]}>
+          <AppText variant="label" style={styles.title}>
+            {title}
           </AppText>
-        ) : null}
+          {message ? (
+            <AppText variant="caption" color="textBody">
+              {message}
+            </AppText>
+          ) : null}
+        </View>
+        {action && <Button isSmall {...action} />}
       </View>
-      {action && <Button isSmall {...action} />}
     </View>
   );
 }
@@ -57,6 +69,14 @@ const styles = StyleSheet.create({
     minHeight: 60,
     borderRadius: sizes.radius,
   },
-  text: { flex: 1, paddingVertical: spacing.xs },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   title: { fontSize: 15, lineHeight: 20 },
 });

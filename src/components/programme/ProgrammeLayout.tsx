@@ -52,7 +52,7 @@ export function ProgrammeLayout({
   return (
     <View style={styles.columns}>
       <View style={[styles.textColumn, textStyle]}>
-        {notice}
+        <View style={textStyle && styles.gutter}>{notice}</View>
         {children}
       </View>
       <View style={styles.artworkColumn}>
@@ -66,6 +66,7 @@ export function ProgrammeLayout({
 const styles = StyleSheet.create({
   banner: { aspectRatio: BANNER_ASPECT_RATIO },
   tabletText: { paddingHorizontal: spacing.lg, marginTop: spacing.sm },
+  gutter: { paddingHorizontal: sizes.gutter },
   columns: { flexDirection: 'row' },
   // The padding leaves room for the back button.
   textColumn: { flex: 1, paddingTop: sizes.touchTarget + spacing.sm },
