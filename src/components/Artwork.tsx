@@ -74,7 +74,8 @@ function ArtworkFallback({ icon, channel }: { icon: IconName; channel?: LogoChan
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: ARTWORK_ASPECT_RATIO, overflow: 'hidden' },
+  // Without a width, Yoga takes a vertical margin out of the height and narrows the frame to match.
+  frame: { width: '100%', aspectRatio: ARTWORK_ASPECT_RATIO, overflow: 'hidden' },
   fallback: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   watermark: { position: 'absolute' },
   footer: { position: 'absolute', left: 0, right: 0, bottom: 0 },
