@@ -21,6 +21,7 @@ export function Welcome({ onAddServer }: { onAddServer: () => void }): ReactNode
   const { isCompact, isShort } = useBreakpoint();
   const listPadding = useListPadding();
   const hasPinnedButton = isCompact && !isShort;
+  const columnStyle = [styles.column, isShort ? styles.sideColumn : styles.stackedColumn];
   const addButton = (
     <Button title={t('welcome.add')} variant="primary" icon="plus" onPress={onAddServer} />
   );
@@ -29,7 +30,7 @@ export function Welcome({ onAddServer }: { onAddServer: () => void }): ReactNode
     <Screen>
       <ScrollView contentContainerStyle={[styles.page, listPadding]}>
         <View style={[styles.content, isShort && styles.sideBySide]}>
-          <View style={styles.column}>
+          <View style={columnStyle}>
             <BrandMark size={isShort ? 64 : 96} />
             <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3}>
               {t('welcome.title')}
@@ -38,7 +39,7 @@ export function Welcome({ onAddServer }: { onAddServer: () => void }): ReactNode
               {t('welcome.message')}
             </AppText>
           </View>
-          <View style={styles.column}>
+          <View style={columnStyle}>
             {FEATURES.map(({ icon, key }) => (
               <View key={key} style={styles.feature}>
                 <Icon name={icon} color="accent" />
@@ -58,7 +59,9 @@ const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: spacing.xl, padding: spacing.xl },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxl },
   sideBySide: { flexDirection: 'row' },
-  column: { width: '100%', maxWidth: 400, flexShrink: 1, gap: spacing.lg },
+  column: { maxWidth: 400, gap: spacing.lg },
+  sideColumn: { flex: 1 },
+  stackedColumn: { width: '100%' },
   message: { fontSize: 17, lineHeight: 25 },
   feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   featureText: { flex: 1 },
