@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { generateData } from '@test/standInServer';
 
 import { defineScenario } from './support/defineScenario';
+import { lengthenNames } from './support/lengthenNames';
 
 const MUXES_PATH = '/api/mpegts/mux/grid';
 
@@ -89,4 +90,9 @@ defineScenario('no permission', {}, async ({ page, server }) => {
   server.configure({ rights: { admin: ['webInterface', 'streaming'] } });
   releaseResponse();
   await page.getByText('Muxes are for administrators').waitFor();
+});
+
+defineScenario('long names', { selectData: lengthenNames }, async ({ page }) => {
+  await openLoadedMuxes(page);
+  await page.getByRole('button', { name: /City cable/ }).click();
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { defineScenario } from './support/defineScenario';
+import { lengthenNames } from './support/lengthenNames';
 
 const LONG_PRESS_MS = 800;
 
@@ -78,4 +79,9 @@ defineScenario('partly watched recording', {}, async ({ page }) => {
   await page.getByRole('button', { name: 'More options for Harbour Street' }).first().click();
   await page.getByRole('button', { name: 'Play on…' }).click();
   await page.getByRole('button', { name: 'Start over' }).waitFor();
+});
+
+defineScenario('long names', { selectData: lengthenNames }, async ({ page }) => {
+  await pressTarget(page, 'Kitchen display');
+  await page.getByText('Playing on Kitchen display').waitFor();
 });

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { clickButton, playChannel, playRecording, waitForVideo } from '@test/e2e/support/player';
 
 import { defineScenario } from './support/defineScenario';
+import { lengthenNames, LONG_SUFFIX } from './support/lengthenNames';
 
 /** Stops the page's timers, so that the controls and a transient state stay on screen. */
 async function holdState(page: Page): Promise<void> {
@@ -117,4 +118,30 @@ defineScenario('ended', {}, async ({ page }) => {
     video.currentTime = video.duration - 2;
   });
   await expect(page.getByRole('button', { name: 'Watch again' })).toBeVisible();
+});
+
+defineScenario('long names', { selectData: lengthenNames }, ({ page }) =>
+  showChannel(page, `Meridian One${LONG_SUFFIX}`),
+);
+
+defineScenario('white picture', {}, async ({ page }) => {
+  await showChannel(page, 'Terra');
+  await page.addStyleTag({ content: 'video { filter: brightness(0) invert(1) }' });
+});
+
+defineScenario('mux', {}, async ({ page }) => {
+  await holdState(page);
+  await page.getByRole('tab', { name: 'Status' }).click();
+  await clickButton(page, 'Muxes');
+  await page.getByRole('button', { name: /346 MHz/ }).click();
+  await clickButton(page, 'Watch here');
+  await waitForVideo(page);
+});
+
+defineScenario('offline', {}, async ({ page, server }) => {
+  await showChannel(page, 'Terra');
+  await clickButton(page, 'Pause');
+  server.configure({ isOff: true });
+  await clickButton(page, 'Play');
+  await expect(page.getByRole('button', { name: 'Open in another player' })).toBeVisible();
 });

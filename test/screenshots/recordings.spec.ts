@@ -4,6 +4,7 @@ import { START_TIME } from '@test/e2e/support/fixtures';
 import { createChannel, createRecording } from '@test/standInServer';
 
 import { defineScenario } from './support/defineScenario';
+import { lengthenNames, LONG_SUFFIX } from './support/lengthenNames';
 import { searchFor } from './support/searchSteps';
 
 const RECORDINGS_PATH = '/api/dvr/entry/grid';
@@ -204,3 +205,23 @@ defineScenario('detail gone', {}, async ({ page, server }) => {
   await page.getByText('This recording is gone').waitFor();
   await page.getByText('This recording has changed').waitFor({ state: 'hidden' });
 });
+
+defineScenario('detail offline', {}, async ({ page, server }) => {
+  await openDetail(page, 'Finished', 'The Old Forest');
+  server.configure({ isOff: true });
+  await press(page, 'Mark as watched');
+  await page.getByRole('button', { name: 'Delete', disabled: true }).waitFor();
+});
+
+defineScenario('long names in series rules', { selectData: lengthenNames }, async ({ page }) => {
+  await openSegment(page, 'Upcoming');
+  await press(page, 'Series recordings');
+});
+
+defineScenario('long names in menu', { selectData: lengthenNames }, ({ page }) =>
+  openMenu(page, 'Finished', `Harbour Street${LONG_SUFFIX}`),
+);
+
+defineScenario('long names in detail', { selectData: lengthenNames }, ({ page }) =>
+  openDetail(page, 'Upcoming', `Evening News${LONG_SUFFIX}`),
+);

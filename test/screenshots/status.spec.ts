@@ -4,6 +4,7 @@ import { DEMO_LOG_LINES } from '@dev/demo/log';
 import { createInput, createSubscription, type StandInServer } from '@test/standInServer';
 
 import { defineScenario } from './support/defineScenario';
+import { lengthenNames } from './support/lengthenNames';
 
 const INPUTS_PATH = '/api/status/inputs';
 
@@ -158,4 +159,9 @@ defineScenario('full log without a match', {}, async ({ page, server }) => {
   await openFullLog(page);
   await page.getByRole('searchbox', { name: 'Filter the log' }).fill('descrambler');
   await page.getByText('No matching lines').waitFor();
+});
+
+defineScenario('long names', { selectData: lengthenNames }, async ({ page, server }) => {
+  await openStatusWithLog(page, server);
+  await page.getByText(/^DVB-T2 #0 and/).waitFor();
 });

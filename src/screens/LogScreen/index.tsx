@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { EmptyState } from '@/components/EmptyState';
+import { NoPermissionState } from '@/components/NoPermissionState';
 import { LogPauseButton } from '@/components/log/LogPauseButton';
 import { LogViewer } from '@/components/log/LogViewer';
 import { useFocusActions } from '@/hooks/useFocusActions';
@@ -27,11 +27,7 @@ export function LogScreen(): ReactNode {
       {canReadLog ? (
         <LogViewer />
       ) : (
-        <EmptyState
-          icon="lock"
-          title={t('log.noPermissionTitle')}
-          message={t('noPermission.remedy')}
-        />
+        <NoPermissionState title={t('log.noPermissionTitle')} message={t('noPermission.remedy')} />
       )}
     </Screen>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { EmptyState } from '@/components/EmptyState';
+import { NoPermissionState } from '@/components/NoPermissionState';
 import { SearchField } from '@/components/SearchField';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
@@ -41,7 +41,7 @@ export function MuxesScreen(): ReactNode {
   return (
     <Screen>
       <DetailHeader title={t('title')} />
-      <EmptyState icon="lock" title={t('noPermission.title')} message={t('noPermission.message')} />
+      <NoPermissionState title={t('noPermission.title')} message={t('noPermission.message')} />
     </Screen>
   );
 }

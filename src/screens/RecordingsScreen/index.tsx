@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { EmptyState, FailureState } from '@/components/EmptyState';
+import { FailureState } from '@/components/EmptyState';
+import { NoPermissionState } from '@/components/NoPermissionState';
 import { RecordingDetails } from '@/components/recording/RecordingDetails';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
@@ -56,8 +57,7 @@ export function RecordingsScreen(): ReactNode {
     <Screen>
       <TabHeader title={t('navigation:Recordings')} />
       <ConnectionBanner />
-      <EmptyState
-        icon="lock"
+      <NoPermissionState
         title={t('empty.noPermission.title')}
         message={t('empty.noPermission.message')}
       />
