@@ -55,7 +55,8 @@ function useManualRecording(channel: Channel): RecordingControl {
       message: t('record.durationReason'),
       options: MANUAL_DURATIONS_MINUTES.map(minutes => {
         const value = minutes * SECONDS_PER_MINUTE;
-        return { value, title: formatDuration(value), caption: formatEnd(getNowSeconds() + value) };
+        const caption = formatEnd(getNowSeconds() + value);
+        return { value, title: formatDuration(value), caption, icon: 'timer' };
       }),
     });
     if (durationSeconds === undefined) {

@@ -1,4 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { sizes } from '@/themes';
 
 import { ListRow, type ListRowProps } from '../ListRow';
 import { DialogHeading, type DialogHeadingProps } from './DialogHeading';
@@ -20,12 +24,17 @@ interface MenuDialogProps<Value> {
 }
 
 export function MenuDialog<Value>({ menu, onChoose }: MenuDialogProps<Value>): ReactNode {
+  const rowStyle = useBreakpoint().isShort && styles.shortRow;
   return (
     <>
       <DialogHeading title={menu.title} message={menu.message} />
       {menu.options.map(({ value, ...rowProps }, index) => (
-        <ListRow key={index} onPress={() => onChoose(value)} {...rowProps} />
+        <ListRow key={index} onPress={() => onChoose(value)} style={rowStyle} {...rowProps} />
       ))}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  shortRow: { minHeight: sizes.touchTarget, paddingVertical: 2 },
+});

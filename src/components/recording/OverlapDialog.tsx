@@ -34,12 +34,16 @@ export function OverlapDialog<Planned extends PlannedRecording>({
   onClose,
 }: OverlapDialogProps<Planned>): ReactNode {
   const { t } = useTranslation('recordings');
-  const { formatTimeRange } = useFormatters();
+  const { formatTime } = useFormatters();
   return (
     <ConfirmDialog
       confirmation={{
         title: t('overlap.title', { count: overlaps.length }),
-        message: t('overlap.message', { title: formatTitle(event), time: formatTimeRange(event) }),
+        message: t('overlap.message', {
+          title: formatTitle(event),
+          start: formatTime(event.start),
+          stop: formatTime(event.stop),
+        }),
         confirmLabel: t('overlap.recordAnyway'),
       }}
       onAnswer={isConfirmed => onClose(isConfirmed ? event : undefined)}

@@ -10,10 +10,9 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RefreshControlProps } from 'react-native';
+import { type RefreshControlProps, StyleSheet } from 'react-native';
 
 import { SectionLabel } from '@/components/SectionLabel';
-import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useListPadding } from '@/layouts/Screen';
 import type { Recording } from '@/models/recording';
@@ -30,6 +29,7 @@ import { EmptySegment } from './EmptySegment';
 import { RecordingRow } from './RecordingRow';
 import { SeriesRow } from './SeriesRow';
 import { SeriesRules } from './SeriesRules';
+import { useColumnCount } from './useColumnCount';
 
 /** By default the list scrolls to follow its first visible row when a filter changes the rows. */
 const FIXED_SCROLL_POSITION = { disabled: true };
@@ -58,7 +58,7 @@ export function RecordingList({
 }: RecordingListProps): ReactNode {
   const { t } = useTranslation('recordings');
   const { formatDay } = useFormatters();
-  const { isCompact, isShort, isWide } = useBreakpoint();
+  const columnCount = useColumnCount(grouping);
   const listPadding = useListPadding();
   const listRef = useRef<FlashListRef<RecordingListItem>>(null);
   useScrollToTop(listRef);
@@ -107,7 +107,8 @@ export function RecordingList({
     [t, formatDay, toggleSeries, selectedUuid, onSelect],
   );
 
-  const columnCount = isCompact || isShort || isWide || grouping === 'series' ? 1 : 2;
+  // The no-match message stays at the top, where the keyboard does not cover it.
+  const isMessageCentred = items.length === 0 && filterText === '';
   return (
     <FlashList
       ref={listRef}
@@ -133,7 +134,7 @@ export function RecordingList({
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={listPadding}
+      contentContainerStyle={[listPadding, isMessageCentred && styles.filling]}
     />
   );
 }
@@ -154,3 +155,7 @@ function setItemSpan(
 ): void {
   layout.span = item.kind === 'recording' ? 1 : columnCount;
 }
+
+const styles = StyleSheet.create({
+  filling: { flexGrow: 1 },
+});

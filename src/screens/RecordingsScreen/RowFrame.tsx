@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Artwork, type ArtworkProps } from '@/components/Artwork';
 import { Touchable, type TouchableProps } from '@/components/Touchable';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { type ColorName, sizes, spacing } from '@/themes';
 
 export const ROW_HEIGHT = 84;
 export const THUMBNAIL_SIZE = { width: 112, height: 63 };
-
-/** From this font scale a line holds too few words, so the text wraps. */
-const WRAPPING_FONT_SCALE = 1.3;
 
 /** The last line of a row. Only `status` has `statusColor`. */
 export interface StatusLine {
@@ -41,13 +39,17 @@ export function RowFrame({
   style,
   ...touchableProps
 }: RowFrameProps): ReactNode {
-  const lineCount = useWindowDimensions().fontScale < WRAPPING_FONT_SCALE ? 1 : 3;
+  const { hasLargeText } = useBreakpoint();
+  const lineCount = hasLargeText ? 3 : 1;
   return (
     <Touchable feedback="highlight" style={[styles.row, style]} {...touchableProps}>
-      <Artwork {...artwork} style={[styles.thumbnail, artwork.style]} />
+      <Artwork
+        {...artwork}
+        style={[styles.thumbnail, artwork.style, hasLargeText && styles.smallThumbnail]}
+      />
       <View style={styles.text}>
         <View style={styles.titleRow}>
-          <AppText variant="rowTitle" numberOfLines={lineCount} style={styles.title}>
+          <AppText variant="rowTitle" numberOfLines={lineCount + 1} style={styles.title}>
             {title}
           </AppText>
           {indicator}
@@ -82,6 +84,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   thumbnail: { ...THUMBNAIL_SIZE, borderRadius: sizes.radius },
+  smallThumbnail: { width: 64, height: 36, alignSelf: 'flex-start', marginTop: spacing.xs },
   text: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },

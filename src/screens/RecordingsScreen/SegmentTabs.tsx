@@ -57,7 +57,9 @@ const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.divider },
   tabs: { gap: spacing.xl, paddingHorizontal: sizes.gutter },
   tab: {
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
+    alignItems: 'center',
     justifyContent: 'center',
     borderBottomWidth: 2,
     borderBottomColor: colors.transparent,

@@ -6,8 +6,8 @@ import { ScrollView } from 'react-native';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { FailureState } from '@/components/EmptyState';
 import { NoPermissionState } from '@/components/NoPermissionState';
+import { PaneSkeleton } from '@/components/programme/PaneSkeleton';
 import { RecordingDetails } from '@/components/recording/RecordingDetails';
-import { SkeletonRows } from '@/components/SkeletonRows';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -30,8 +30,8 @@ import { selectActiveServer } from '@/store/servers/selectors';
 import { selectSettings } from '@/store/settings/selectors';
 
 import { RecordingList } from './RecordingList';
+import { RecordingListSkeleton } from './RecordingListSkeleton';
 import { RecordingsHeader } from './RecordingsHeader';
-import { ROW_HEIGHT, THUMBNAIL_SIZE } from './RowFrame';
 import { SegmentTabs } from './SegmentTabs';
 import { useFilteredSegments } from './useFilteredSegments';
 
@@ -68,10 +68,11 @@ export function RecordingsScreen(): ReactNode {
 function RecordingBrowser(): ReactNode {
   const { isWide } = useBreakpoint();
   const listPadding = useListPadding();
-  const { fetchTime, failure, isRefreshing } = useAppSelector(selectRecordingList);
+  const { items, fetchTime, failure, isRefreshing } = useAppSelector(selectRecordingList);
   const { refresh, refreshControl } = useRefreshControl(isRefreshing, [recordingsRefreshRequested]);
   const ruleFailure = useAppSelector(state => selectSeriesRuleList(state).failure);
   const isLoaded = fetchTime !== undefined;
+  const isLoading = !isLoaded && (!failure || isRefreshing);
 
   const defaultSegment = useAppSelector(selectDefaultSegment);
   const [segment, setSegment] = useState<RecordingSegment>();
@@ -87,15 +88,15 @@ function RecordingBrowser(): ReactNode {
   const [selectedUuid, setSelectedUuid] = useState<string>();
   const selected = recordings.find(({ uuid }) => uuid === selectedUuid) ?? recordings[0];
 
+  const details = selected && (
+    <ScrollView key={selected.uuid} contentContainerStyle={listPadding}>
+      <RecordingDetails recording={selected} layout="stack" onMoved={setSelectedUuid} />
+    </ScrollView>
+  );
   return (
     <SplitView
-      detail={
-        selected && (
-          <ScrollView key={selected.uuid} contentContainerStyle={listPadding}>
-            <RecordingDetails recording={selected} layout="stack" onMoved={setSelectedUuid} />
-          </ScrollView>
-        )
-      }
+      detail={isLoading ? <PaneSkeleton /> : details}
+      isSinglePane={!isLoading && items.length === 0}
     >
       <RecordingsHeader
         isRefreshing={isRefreshing && isLoaded}
@@ -131,9 +132,7 @@ function RecordingBrowser(): ReactNode {
       {!isLoaded && failure && !isRefreshing && (
         <FailureState failure={failure} onRetry={refresh} />
       )}
-      {!isLoaded && (!failure || isRefreshing) && (
-        <SkeletonRows rowHeight={ROW_HEIGHT} leadingSize={THUMBNAIL_SIZE} />
-      )}
+      {isLoading && <RecordingListSkeleton grouping={grouping} />}
     </SplitView>
   );
 }
