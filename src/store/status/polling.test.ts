@@ -43,12 +43,12 @@ function neverRespond() {
   return new Promise<void>(() => undefined);
 }
 
-it('doubles the delay after each failure, up to 30 s', async () => {
+it('doubles the delay after each failure, up to 15 s', async () => {
   const { listStartTimes } = startPoll(() => Promise.reject(SERVER_ERROR));
 
-  await jest.advanceTimersByTimeAsync(91_000);
+  await jest.advanceTimersByTimeAsync(45_000);
 
-  expect(listStartTimes()).toEqual([0, 1000, 3000, 7000, 15_000, 31_000, 61_000, 91_000]);
+  expect(listStartTimes()).toEqual([0, 1000, 3000, 7000, 15_000, 30_000, 45_000]);
 });
 
 it('returns to its interval after a success', async () => {
