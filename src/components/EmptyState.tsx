@@ -20,10 +20,11 @@ interface EmptyStateProps {
 
 /** For the empty, no match and no permission states. It centres itself in the free space. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
-  const { isShort } = useBreakpoint();
+  const { isShort, hasLargeText } = useBreakpoint();
+  const isDense = isShort || hasLargeText;
   return (
-    <View style={[styles.container, isShort && styles.short]}>
-      {!isShort && (
+    <View style={[styles.container, isDense && styles.dense]}>
+      {!isDense && (
         <View style={styles.iconTile}>
           <Icon name={icon} size={30} color="textMuted" />
         </View>
@@ -66,7 +67,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
     paddingVertical: 56,
   },
-  short: { paddingVertical: spacing.lg },
+  dense: { paddingHorizontal: sizes.gutter, paddingVertical: spacing.lg },
   iconTile: {
     width: 68,
     height: 68,

@@ -25,6 +25,8 @@ interface ChannelListProps {
   /** Shows the rail and the filter chips above the rows. */
   hasFilters: boolean;
   emptyState: ReactElement;
+  /** Keeps `emptyState` at the top, because the keyboard covers the centre. */
+  isSearching: boolean;
   refreshControl: ReactElement<RefreshControlProps>;
   onOpenChannel: (channelUuid: string) => void;
 }
@@ -34,6 +36,7 @@ export function ChannelList({
   selectedUuid,
   hasFilters,
   emptyState,
+  isSearching,
   refreshControl,
   onOpenChannel,
 }: ChannelListProps): ReactNode {
@@ -96,7 +99,7 @@ export function ChannelList({
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={listPadding}
+      contentContainerStyle={[listPadding, !isSearching && styles.growing]}
     />
   );
 }
@@ -107,5 +110,6 @@ export function useColumnCount(): number {
 }
 
 const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
   header: { gap: spacing.xs, paddingBottom: spacing.xs },
 });

@@ -115,6 +115,7 @@ export function ChannelsScreen(): ReactNode {
             onRefresh={refresh}
           />
         }
+        isSearching={isSearching}
         refreshControl={refreshControl}
         onOpenChannel={openChannel}
       />

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectChannelFilter, selectChannelTags } from '@/store/channels/selectors';
 import { ALL_CHANNELS, type ChannelFilter, channelFilterChanged } from '@/store/channels/slice';
+import { spacing } from '@/themes';
 
 /** An icon while every channel is shown, and otherwise a chip that names the filter. */
 export function FilterButton(): ReactNode {
@@ -57,5 +58,5 @@ export function FilterButton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chip: { maxWidth: 170 },
+  chip: { maxWidth: 170, marginRight: spacing.sm },
 });

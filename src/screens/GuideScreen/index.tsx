@@ -28,7 +28,7 @@ export function GuideScreen(): ReactNode {
   const { isWide, isShort } = useBreakpoint();
   const { openEvent } = useGuideNavigation();
   const channels = useAppSelector(selectFilteredChannels);
-  const { fetchTime, isRefreshing } = useAppSelector(selectChannelList);
+  const { items, fetchTime, isRefreshing } = useAppSelector(selectChannelList);
   const isLoading = useAppSelector(selectIsLoadingChannels);
   const { refresh } = useRefreshControl(isRefreshing, [channelsRefreshRequested]);
 
@@ -50,7 +50,7 @@ export function GuideScreen(): ReactNode {
     <Screen>
       {hasHeader && (
         <TabHeader title={t('Guide')} isRefreshing={isRefreshing && fetchTime !== undefined}>
-          <FilterButton />
+          {items.length > 0 && <FilterButton />}
         </TabHeader>
       )}
       {hasPreview && isLoading && <GuidePreviewSkeleton />}
