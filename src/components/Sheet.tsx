@@ -18,6 +18,7 @@ import { colors, sizes, spacing } from '@/themes';
 const ENTER_DURATION_MS = 200;
 const ENTER_DISTANCE = 64;
 const DISMISS_DRAG_DISTANCE = 80;
+const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /** Covers its parent: a bottom sheet in a compact window, otherwise a centred dialog. */
 export function Sheet({
@@ -73,8 +74,19 @@ export function Sheet({
           {children}
         </ScrollView>
       </Animated.View>
+      <DoubleTapGuard />
     </View>
   );
+}
+
+/** Absorbs the second tap of a double tap, which would confirm or dismiss a sheet unread. */
+function DoubleTapGuard(): ReactNode {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
 function animateToRest(

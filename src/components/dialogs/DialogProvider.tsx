@@ -17,6 +17,7 @@ export interface Dialogs {
 }
 
 interface OpenDialog {
+  id: number;
   content: ReactNode;
   dismiss(): void;
 }
@@ -39,7 +40,11 @@ export function DialogProvider({ children }: PropsWithChildren): ReactNode {
       <View aria-hidden={topDialog !== undefined} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {topDialog && <Sheet onClose={topDialog.dismiss}>{topDialog.content}</Sheet>}
+      {topDialog && (
+        <Sheet key={topDialog.id} onClose={topDialog.dismiss}>
+          {topDialog.content}
+        </Sheet>
+      )}
     </DialogContext>
   );
 }
@@ -51,6 +56,8 @@ export function useDialogs(): Dialogs {
 function createDialogs(
   updateDialogs: (update: (dialogs: OpenDialog[]) => OpenDialog[]) => void,
 ): Dialogs {
+  let nextId = 0;
+
   function open<Value>(
     render: (close: (value?: Value) => void) => ReactNode,
   ): Promise<Value | undefined> {
@@ -60,7 +67,7 @@ function createDialogs(
         updateDialogs(dialogs => dialogs.filter(other => other !== dialog));
         resolve(value);
       }
-      const dialog: OpenDialog = { content: render(close), dismiss: () => close() };
+      const dialog: OpenDialog = { id: nextId++, content: render(close), dismiss: () => close() };
       updateDialogs(dialogs => [...dialogs, dialog]);
     });
   }
