@@ -4,7 +4,7 @@ import type {
   ExternalStream,
 } from '@/services/externalPlayers/ExternalPlayers';
 
-export const FAKE_PLAYERS: ExternalPlayer[] = [
+const FAKE_PLAYERS: ExternalPlayer[] = [
   { id: 'vlc', name: 'VLC' },
   { id: 'infuse', name: 'Infuse' },
 ];

@@ -20,7 +20,7 @@ export const selectPlayersPreferredFirst = createSelector(
   (players, preferredPlayer) => moveMatchesToFront(players, player => player === preferredPlayer),
 );
 
-export function selectStreamProfiles(state: RootState): StreamProfile[] {
+function selectStreamProfiles(state: RootState): StreamProfile[] {
   return state.streamProfiles.items;
 }
 
