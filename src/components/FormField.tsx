@@ -3,6 +3,7 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/themes';
 
 import { AppText } from './AppText';
@@ -26,6 +27,7 @@ export function Field({
   children,
 }: PropsWithChildren<FieldProps>): ReactNode {
   const note = error ?? help;
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <AppText variant="caption" color="textMuted">

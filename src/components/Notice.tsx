@@ -25,7 +25,7 @@ const TONES: Record<NoticeTone, { fill: ColorName; iconColor: ColorName; icon: I
 /** With less width for the text, the action moves below it. */
 const MIN_TEXT_WIDTH = 160;
 
-interface NoticeProps {
+export interface NoticeProps {
   tone: NoticeTone;
   title: string;
   message?: string;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
-import { Notice } from '@/components/Notice';
+import { ResultNotice } from '@/components/ResultNotice';
 import { FormScreen } from '@/layouts/FormScreen';
 import type { MediaCentre } from '@/models/mediaCentre';
 import { spacing } from '@/themes';
@@ -29,7 +29,7 @@ export function MediaCentreForm({ mediaCentre, password }: MediaCentreFormProps)
 
   const footer = (
     <>
-      {testReport && <Notice {...testReport} />}
+      {testReport && <ResultNotice {...testReport} />}
       <View style={styles.row}>
         <Button title={t('common:test')} isPending={isTesting} onPress={test} style={styles.half} />
         <Button

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/Notice';
+import { ResultNotice } from '@/components/ResultNotice';
 import { isConnectionFailure } from '@/models/failure';
 import { parsePort } from '@/models/serverAddress';
 import type { CommandResult } from '@/store/commands';
@@ -32,19 +32,19 @@ export function TestResultNotice({ result, control }: TestResultNoticeProps): Re
       t('version', { version: info.version }),
       t('test.channelCount', { count: channelCount }),
     );
-    return <Notice tone="success" title={t('test.connected')} message={message} />;
+    return <ResultNotice tone="success" title={t('test.connected')} message={message} />;
   }
 
   const { failure } = result;
   const { title, message } = describeFailure(failure);
   const hasNoTvheadendAnswer = isConnectionFailure(failure) || failure.kind === 'notTvheadend';
   if (hasNoTvheadendAnswer && parsePort(port) === parsePort(streamPort)) {
-    return <Notice tone="error" title={title} message={t('test.streamPort', { port })} />;
+    return <ResultNotice tone="error" title={title} message={t('test.streamPort', { port })} />;
   }
   // The platforms report a closed port and an untrusted certificate as the same network error.
   const likelyCauses = t(protocol === 'https' ? 'test.unreachableHttps' : 'test.unreachableHttp');
   return (
-    <Notice
+    <ResultNotice
       tone="error"
       title={title}
       message={isConnectionFailure(failure) ? likelyCauses : message}
