@@ -79,6 +79,15 @@ it('keeps the list and names the error when a refresh gets a 500', async () => {
   expect(screen.getByRole('button', { name: 'Play Terra' })).toBeEnabled();
 });
 
+it('names the error when only the programmes get a 500', async () => {
+  const { server } = await cacheChannels();
+  server.injectFault({ kind: 'serverError', path: '/api/epg' });
+
+  pullToRefresh();
+
+  expect(await screen.findByText('The server reported an error')).toBeVisible();
+});
+
 it('drops a channel that the server has deleted', async () => {
   const { server } = await cacheChannels();
   server.state.channels = [];

@@ -14,6 +14,7 @@ import { useNowAndNextWindow } from '@/hooks/useGuideWindow';
 import { useVisibleChannels } from '@/hooks/useVisibleChannels';
 import { useListPadding } from '@/layouts/Screen';
 import type { Channel } from '@/models/channel';
+import type { Failure } from '@/models/failure';
 import { spacing } from '@/themes';
 
 import { ChannelRow } from './ChannelRow';
@@ -22,6 +23,8 @@ import { RecentChannelsRail } from './RecentChannelsRail';
 interface ChannelListProps {
   channels: Channel[];
   selectedUuid: string | undefined;
+  /** `guideFailure` is that of the request for the programmes on the visible rows. */
+  renderBanner: (guideFailure: Failure | undefined) => ReactNode;
   /** Shows the rail and the filter chips above the rows. */
   hasFilters: boolean;
   emptyState: ReactElement;
@@ -34,6 +37,7 @@ interface ChannelListProps {
 export function ChannelList({
   channels,
   selectedUuid,
+  renderBanner,
   hasFilters,
   emptyState,
   isSearching,
@@ -46,7 +50,8 @@ export function ChannelList({
   const listRef = useRef<FlashListRef<Channel>>(null);
   useScrollToTop(listRef);
   const { visibleUuids, neighbourUuids, setVisibleRows } = useVisibleChannels(channels);
-  const hasGuideFailed = useNowAndNextWindow(visibleUuids, neighbourUuids).failure !== undefined;
+  const guideFailure = useNowAndNextWindow(visibleUuids, neighbourUuids).failure;
+  const hasGuideFailed = guideFailure !== undefined;
 
   // New search results start at the top. The chips are only reachable there anyway.
   const firstUuid = channels[0]?.uuid;
@@ -86,21 +91,24 @@ export function ChannelList({
   );
 
   return (
-    <FlashList
-      ref={listRef}
-      data={channels}
-      numColumns={columnCount}
-      keyExtractor={channel => channel.uuid}
-      renderItem={renderRow}
-      onViewableItemsChanged={trackVisibleRows}
-      ListHeaderComponent={hasFilters ? header : undefined}
-      ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[listPadding, !isSearching && styles.growing]}
-    />
+    <>
+      {renderBanner(guideFailure)}
+      <FlashList
+        ref={listRef}
+        data={channels}
+        numColumns={columnCount}
+        keyExtractor={channel => channel.uuid}
+        renderItem={renderRow}
+        onViewableItemsChanged={trackVisibleRows}
+        ListHeaderComponent={hasFilters ? header : undefined}
+        ListEmptyComponent={emptyState}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[listPadding, !isSearching && styles.growing]}
+      />
+    </>
   );
 }
 

@@ -91,9 +91,6 @@ export function ChannelsScreen(): ReactNode {
           />
         )}
       </TabHeader>
-      {hasData && (
-        <ConnectionBanner fetchTime={fetchTime} refreshFailure={failure} onRetry={refresh} />
-      )}
       {isSearching && (
         <SearchField
           label={t('searchField')}
@@ -106,6 +103,15 @@ export function ChannelsScreen(): ReactNode {
       <ChannelList
         channels={channels}
         selectedUuid={isWide ? selectedChannel?.uuid : undefined}
+        renderBanner={guideFailure =>
+          hasData && (
+            <ConnectionBanner
+              fetchTime={fetchTime}
+              refreshFailure={failure ?? guideFailure}
+              onRetry={refresh}
+            />
+          )
+        }
         hasFilters={!isSearching && allChannels.length > 0}
         emptyState={
           <EmptyChannelList
