@@ -1,5 +1,8 @@
 export const RECORDINGS_POLL_INTERVAL_MS = 30_000;
 
+/** After the first channel list. It leaves the open connections to the events of the first rows. */
+export const FIRST_RECORDINGS_DELAY_MS = 100;
+
 /** How long an entry is read again after it was due to start or finish. It allows for clock skew. */
 export const TRANSITION_CHECK_SECONDS = 600;
 

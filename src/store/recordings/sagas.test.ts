@@ -42,7 +42,7 @@ describe('first connection', () => {
     const runtime = await startTestRuntime(await createDeviceWithServer(server));
 
     await waitForState(runtime, state => state.channels.tags.fetchTime !== undefined);
-    expect(server.requests.filter(({ path }) => path.startsWith('/api/dvr/entry'))).toEqual([]);
+    expect(server.requests.filter(({ path }) => path.startsWith('/api/dvr'))).toEqual([]);
 
     releaseChannels();
     await waitForRecordings(runtime);

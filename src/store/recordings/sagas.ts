@@ -11,7 +11,11 @@ import {
   takeLeading,
 } from 'typed-redux-saga';
 
-import { RECORDINGS_POLL_INTERVAL_MS, TRANSITION_CHECK_SECONDS } from '@/configs/recordings';
+import {
+  FIRST_RECORDINGS_DELAY_MS,
+  RECORDINGS_POLL_INTERVAL_MS,
+  TRANSITION_CHECK_SECONDS,
+} from '@/configs/recordings';
 import type { Failure } from '@/models/failure';
 import { getNextTransitionTime } from '@/models/recording';
 
@@ -47,23 +51,25 @@ export function* watchRecordings(): SagaGenerator<void> {
   yield* keepRefreshed(refreshRecordings, [recordingsRefreshRequested, appForegrounded]);
 }
 
-/** The rules are requested at once, which opens a connection in time for the first guide request. */
 function* refreshRecordings(): SagaGenerator<Failure | undefined> {
-  const failures = yield* all([call(refreshRecordingList), call(seriesRuleList.refresh)]);
-  return failures.find(Boolean);
-}
-
-function* refreshRecordingList(): SagaGenerator<Failure | undefined> {
-  // The recordings can be the larger response, and would delay the first screen.
-  while (yield* select(selectIsFirstChannelListPending)) {
-    yield* take('*');
-  }
+  yield* waitForFirstScreen();
   const previousByUuid = yield* select(selectRecordingsByUuid);
-  const failure = yield* recordingList.refresh();
+  const failures = yield* all([call(recordingList.refresh), call(seriesRuleList.refresh)]);
   if (yield* select(selectCanRecord)) {
     yield* discardOutdatedWatchStates(previousByUuid);
   }
-  return failure;
+  return failures.find(Boolean);
+}
+
+/** The recordings can be the largest response, and would delay the channels and their events. */
+function* waitForFirstScreen(): SagaGenerator<void> {
+  if (!(yield* select(selectIsFirstChannelListPending))) {
+    return;
+  }
+  while (yield* select(selectIsFirstChannelListPending)) {
+    yield* take('*');
+  }
+  yield* delay(FIRST_RECORDINGS_DELAY_MS);
 }
 
 function* pollWhileFocused(): SagaGenerator<void> {
