@@ -53,16 +53,17 @@ export function ChipRow({ ref, hasLeadingGutter = true, children }: ChipRowProps
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs, justifyContent: 'center' },
   chip: {
     minHeight: 36,
     minWidth: sizes.touchTarget,
-    maxWidth: 260,
+    maxWidth: 320,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     borderRadius: sizes.radius,
     backgroundColor: colors.surfaceRaised,
   },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { sizes, spacing } from '@/themes';
 
 import { AppText } from './AppText';
@@ -28,16 +29,17 @@ export function ProgrammeCard({
   style,
   ...touchableProps
 }: ProgrammeCardProps): ReactNode {
+  const lineCount = useBreakpoint().hasLargeText ? 2 : 1;
   return (
     <Touchable style={[styles.card, style]} {...touchableProps}>
       <Artwork programme={programme} channel={channel} footer={footer} style={styles.artwork} />
       <View style={styles.titleRow}>
-        <AppText variant="label" numberOfLines={1} style={styles.title}>
+        <AppText variant="label" numberOfLines={lineCount} style={styles.title}>
           {title}
         </AppText>
         {indicator}
       </View>
-      <AppText variant="caption" color="textMuted" numberOfLines={1}>
+      <AppText variant="caption" color="textMuted" numberOfLines={lineCount}>
         {caption}
       </AppText>
     </Touchable>

@@ -6,6 +6,9 @@ import { colors, fontFamilies, sizes, spacing } from '@/themes';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+/** Four segments of four characters then fit a small phone. */
+const MAX_TITLE_SCALE = 1.5;
+
 interface SegmentedControlProps<Value> {
   label: string;
   options: { value: Value; title: string }[];
@@ -32,7 +35,11 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isChecked && styles.checked]}
           >
-            <AppText color={isChecked ? 'textOnInverse' : 'text'} style={styles.title}>
+            <AppText
+              color={isChecked ? 'textOnInverse' : 'text'}
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              style={styles.title}
+            >
               {option.title}
             </AppText>
           </Touchable>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type DimensionValue, StyleSheet, View } from 'react-native';
+import { type DimensionValue, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, sizes, spacing } from '@/themes';
 
@@ -8,6 +8,7 @@ const TITLE_WIDTHS: DimensionValue[] = ['62%', '48%', '74%', '55%', '68%'];
 const CHIP_WIDTHS = [58, 76, 92, 74];
 
 interface SkeletonRowsProps {
+  /** The default fills the window. */
   rowCount?: number;
   columnCount?: number;
   rowHeight?: number;
@@ -17,15 +18,17 @@ interface SkeletonRowsProps {
 
 /** The loading state of a list. */
 export function SkeletonRows({
-  rowCount = 8,
+  rowCount,
   columnCount = 1,
   rowHeight = 76,
   leadingSize,
 }: SkeletonRowsProps): ReactNode {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const itemCount = (rowCount ?? Math.ceil(height / rowHeight)) * columnCount;
   return (
     <View role="progressbar" aria-label={t('loading')} accessible style={styles.rows}>
-      {Array.from({ length: rowCount * columnCount }, (_, index) => (
+      {Array.from({ length: itemCount }, (_, index) => (
         <View
           key={index}
           style={[styles.row, { width: `${100 / columnCount}%`, height: rowHeight }]}

@@ -1,48 +1,46 @@
 import { type PropsWithChildren, type ReactNode, useRef } from 'react';
-import {
-  KeyboardAvoidingView,
-  type LayoutChangeEvent,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBreakpoint } from '@/hooks/useBreakpoint';
-import { sizes, spacing } from '@/themes';
+import { colors, sizes, spacing } from '@/themes';
 
 import { DetailHeader } from './DetailHeader';
 import { Screen } from './Screen';
 
 interface FormScreenProps {
   title: string;
-  /** The result and the buttons. They stay above the keyboard unless the window is short. */
-  footer: ReactNode;
+  /** A notice above the buttons. */
+  result?: ReactNode;
+  /** They stay above the keyboard in a compact window that has the height for it. */
+  buttons?: ReactNode;
 }
 
 export function FormScreen({
   title,
-  footer,
+  result,
+  buttons,
   children,
 }: PropsWithChildren<FormScreenProps>): ReactNode {
-  const { isShort, isCompact } = useBreakpoint();
-  const isFooterPinned = isCompact && !isShort;
+  const { isShort, isCompact, hasLargeText } = useBreakpoint();
+  const isFooterPinned = isCompact && !isShort && !hasLargeText;
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = bottom + spacing.lg;
   const scrollRef = useRef<ScrollView>(null);
-  const footerHeightRef = useRef(Infinity);
 
-  // A result makes the footer taller, which below the fields can be outside the window.
-  function revealTallerFooter({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (!isFooterPinned && layout.height > footerHeightRef.current + sizes.touchTarget) {
+  // Below the fields, a new result can be outside the window.
+  function revealResult(): void {
+    if (!isFooterPinned) {
       scrollRef.current?.scrollToEnd({ animated: false });
     }
-    footerHeightRef.current = layout.height;
   }
 
   const footerView = (
-    <View onLayout={revealTallerFooter} style={[styles.column, styles.footer, { paddingBottom }]}>
-      {footer}
+    <View
+      style={[styles.column, styles.footer, isFooterPinned && styles.pinned, { paddingBottom }]}
+    >
+      {result ? <View onLayout={revealResult}>{result}</View> : null}
+      {buttons}
     </View>
   );
   return (
@@ -71,5 +69,6 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   column: { width: '100%', maxWidth: sizes.formWidth, alignSelf: 'center' },
   fields: { gap: spacing.lg, paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm },
+  pinned: { borderTopWidth: 1, borderTopColor: colors.divider },
   footer: { gap: spacing.md, paddingHorizontal: sizes.gutter, paddingTop: spacing.md },
 });

@@ -30,7 +30,7 @@ export function StoredPasswordLoader({
     return renderForm(password.value);
   }
   return (
-    <FormScreen title={title} footer={null}>
+    <FormScreen title={title}>
       {password?.status === 'failed' ? (
         <FailureState failure={password.failure} onRetry={loadPassword} />
       ) : (

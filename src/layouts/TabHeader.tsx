@@ -62,6 +62,7 @@ export function TabHeader({
 function ServerSwitch(): ReactNode {
   const { t } = useTranslation('navigation');
   const navigation = useNavigation();
+  const { hasLargeText } = useBreakpoint();
   const server = useAppSelector(selectActiveServer);
   if (!server) {
     return null;
@@ -71,7 +72,7 @@ function ServerSwitch(): ReactNode {
     <Touchable
       label={t('switchServer', { serverName: server.name, status })}
       onPress={() => navigation.navigate('Servers')}
-      style={styles.serverSwitch}
+      style={[styles.serverSwitch, hasLargeText && styles.largeServerSwitch]}
     >
       <ConnectionDot status={server.lastStatus} />
       <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.shrinking}>
@@ -110,5 +111,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
   },
+  largeServerSwitch: { marginVertical: -spacing.xs },
   shrinking: { flexShrink: 1 },
 });

@@ -1,6 +1,11 @@
+import path from 'node:path';
+
 import type { Page } from '@playwright/test';
 
+import type { StandInData } from '@test/standInServer';
+
 import { defineScenario } from './support/defineScenario';
+import { lengthenNames } from './support/lengthenNames';
 
 async function waitForChannels(page: Page): Promise<void> {
   await page.getByRole('button', { name: /^3 +North News · The/ }).waitFor();
@@ -9,6 +14,22 @@ async function waitForChannels(page: Page): Promise<void> {
 async function searchChannels(page: Page, text: string): Promise<void> {
   await page.getByRole('button', { name: 'Search channels' }).click();
   await page.getByRole('searchbox').fill(text);
+}
+
+/** Gives the channels a black and a white logo on transparency in turn. */
+function assignMonochromeLogos(data: StandInData): StandInData {
+  return {
+    ...data,
+    channels: data.channels.map((channel, index) => ({
+      ...channel,
+      icon: `imagecache/${(index % 2) + 1}`,
+    })),
+    events: data.events.map(event => ({ ...event, image: undefined })),
+    images: {
+      1: path.join(__dirname, 'support/logos/black.png'),
+      2: path.join(__dirname, 'support/logos/white.png'),
+    },
+  };
 }
 
 defineScenario('list', {}, ({ page }) => waitForChannels(page));
@@ -66,4 +87,24 @@ defineScenario('detail without guide', {}, async ({ page }) => {
   await searchChannels(page, '40.2');
   await page.getByRole('button', { name: /^40\.2/ }).click();
   await page.getByText('No upcoming programmes').first().waitFor();
+});
+
+defineScenario('monochrome logos', { selectData: assignMonochromeLogos }, ({ page }) =>
+  waitForChannels(page),
+);
+
+defineScenario('long names', { selectData: lengthenNames }, async ({ page }) => {
+  await page.getByRole('button', { name: /^3 +North News.* · The/ }).waitFor();
+});
+
+defineScenario('detail with long names', { selectData: lengthenNames }, async ({ page }) => {
+  await page.getByRole('button', { name: /^3 +North News/ }).click();
+  await page.getByText('Scheduled', { exact: true }).first().waitFor();
+});
+
+defineScenario('detail error', {}, async ({ page, server }) => {
+  server.injectFault({ kind: 'serverError', path: '/api/epg' });
+  await searchChannels(page, '40.2');
+  await page.getByRole('button', { name: /^40\.2/ }).click();
+  await page.getByText('The server reported an error').first().waitFor();
 });

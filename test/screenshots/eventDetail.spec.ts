@@ -95,3 +95,10 @@ defineScenario('offline', {}, async ({ page, server }) => {
   await openResult();
   await page.getByText('saved on this device').last().waitFor();
 });
+
+defineScenario('toast', { isRunPerSize: true }, async ({ page, server }) => {
+  await openEvent(page, 'Under Northern Skies');
+  server.injectFault({ kind: 'serverError', path: '/api/dvr/entry/create' });
+  await page.getByRole('button', { name: 'Record', exact: true }).click();
+  await page.getByText('The server reported an error').waitFor();
+});

@@ -65,6 +65,7 @@ defineScenario('scrolled', {}, async ({ page }) => {
 defineScenario('later day', {}, async ({ page }) => {
   await openLoadedGuide(page);
   await page.getByRole('button', { name: 'Thu 14' }).click();
+  await page.getByRole('button', { name: /^Night Mail to Vienna/ }).waitFor();
 });
 
 defineScenario('selected cell', {}, async ({ page }) => {

@@ -26,6 +26,23 @@ defineScenario('list', {}, async ({ page }) => {
   await page.getByText('Active').waitFor();
 });
 
+defineScenario('swiped row', { isRunPerSize: true }, async ({ page, size }) => {
+  await press(page, /Connected. Switch server/);
+  await page.getByText('Active').hover();
+  await page.mouse.down();
+  await page.mouse.move(0, size.insets.top + 80, { steps: 10 });
+  await page.mouse.up();
+});
+
+defineScenario('long name', {}, async ({ page }) => {
+  await press(page, /Connected. Switch server/);
+  await press(page, 'Options for Living room');
+  await page.getByRole('dialog').getByRole('button', { name: 'Edit' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('Grandmother’s cottage by the lighthouse');
+  await press(page, 'Save');
+  await page.getByRole('button', { name: /^Grandmother/ }).waitFor();
+});
+
 defineScenario('delete', {}, async ({ page }) => {
   await press(page, /Switch server/);
   await press(page, 'Options for Living room');
@@ -33,11 +50,15 @@ defineScenario('delete', {}, async ({ page }) => {
   await page.getByText('Delete “Living room”?').waitFor();
 });
 
-defineScenario('form connected', FRESH_INSTALL, async ({ page, serverAddress }) => {
-  await fillForm(page, serverAddress);
-  await press(page, 'Test');
-  await page.getByText('Connected').waitFor();
-});
+defineScenario(
+  'form connected',
+  { ...FRESH_INSTALL, isRunPerSize: true },
+  async ({ page, serverAddress }) => {
+    await fillForm(page, serverAddress);
+    await press(page, 'Test');
+    await page.getByText('Connected').waitFor();
+  },
+);
 
 defineScenario('form advanced', FRESH_INSTALL, async ({ page, serverAddress }) => {
   await fillForm(page, serverAddress);

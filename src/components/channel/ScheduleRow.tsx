@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import type { EpgEvent } from '@/models/epgEvent';
@@ -12,7 +13,7 @@ import { formatDuration, formatTitle } from '@/utils/formatters';
 import { joinDetails } from '@/utils/text';
 
 import { AppText } from '../AppText';
-import { RecordingBadge } from '../RecordingIndicator';
+import { RecordingBadge, RecordingIndicator } from '../RecordingIndicator';
 import { Touchable } from '../Touchable';
 
 export const SCHEDULE_ROW_HEIGHT = 60;
@@ -21,6 +22,7 @@ export const ScheduleRow = memo(function ScheduleRow({ event }: { event: EpgEven
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime } = useFormatters();
+  const { hasLargeText } = useBreakpoint();
   const status = useAppSelector(state => selectEventRecording(state, event)?.status);
   const time = formatTime(event.start);
   const title = formatTitle(event);
@@ -43,7 +45,7 @@ export const ScheduleRow = memo(function ScheduleRow({ event }: { event: EpgEven
           {joinDetails(formatDuration(event.stop - event.start), event.episode, event.subtitle)}
         </AppText>
       </View>
-      <RecordingBadge status={status} />
+      {hasLargeText ? <RecordingIndicator status={status} /> : <RecordingBadge status={status} />}
     </Touchable>
   );
 });

@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.gutter,
     paddingTop: spacing.sm,
   },
-  button: { flexGrow: 1, minWidth: '40%' },
+  button: { flexGrow: 1, minWidth: '48%' },
 });

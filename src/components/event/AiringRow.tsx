@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import type { EpgEvent } from '@/models/epgEvent';
@@ -18,6 +19,8 @@ export const AIRING_ROW_HEIGHT = 62;
 export function AiringRow({ event, children }: PropsWithChildren<{ event: EpgEvent }>): ReactNode {
   const navigation = useNavigation();
   const { formatDayAndTime } = useFormatters();
+  const { isCompact, isShort, hasLargeText } = useBreakpoint();
+  const isStacked = hasLargeText && (isCompact || isShort);
   const channelName = useAppSelector(state => selectChannel(state, event.channelUuid)?.name);
   const time = formatDayAndTime(event.start);
   const details = joinDetails(channelName, event.episode ?? event.subtitle);
@@ -31,8 +34,12 @@ export function AiringRow({ event, children }: PropsWithChildren<{ event: EpgEve
   }
 
   return (
-    <View role="listitem" style={styles.row}>
-      <Touchable label={joinDetails(time, details)} onPress={openDetail} style={styles.text}>
+    <View role="listitem" style={[styles.item, isStacked ? styles.stack : styles.row]}>
+      <Touchable
+        label={joinDetails(time, details)}
+        onPress={openDetail}
+        style={[styles.text, !isStacked && styles.filling]}
+      >
         <AppText variant="rowTitle" isTabular>
           {time}
         </AppText>
@@ -46,16 +53,15 @@ export function AiringRow({ event, children }: PropsWithChildren<{ event: EpgEve
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+  item: {
     marginHorizontal: sizes.gutter,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stack: { paddingBottom: spacing.md },
+  filling: { flex: 1 },
   text: {
-    flex: 1,
     minHeight: AIRING_ROW_HEIGHT,
     justifyContent: 'center',
     paddingVertical: spacing.sm,

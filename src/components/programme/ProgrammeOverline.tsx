@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { spacing } from '@/themes';
 
 import { AppText } from '../AppText';
@@ -10,8 +11,9 @@ export function ProgrammeOverline({
   details,
   children,
 }: PropsWithChildren<{ details: string }>): ReactNode {
+  const { isCompact, hasLargeText } = useBreakpoint();
   return (
-    <View style={styles.overline}>
+    <View style={[styles.overline, isCompact && hasLargeText && styles.wrapping]}>
       {children}
       <AppText variant="overline" color="textMuted" isTabular style={styles.details}>
         {details}
@@ -22,5 +24,6 @@ export function ProgrammeOverline({
 
 const styles = StyleSheet.create({
   overline: { minHeight: 18, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  details: { flex: 1 },
+  wrapping: { flexWrap: 'wrap' },
+  details: { flexShrink: 1 },
 });

@@ -26,14 +26,19 @@ export function ProgrammeSummary({
   actions,
   children,
 }: PropsWithChildren<ProgrammeSummaryProps>): ReactNode {
-  const { isCompact, isShort } = useBreakpoint();
+  const { isCompact, isShort, hasLargeText } = useBreakpoint();
   const title = formatTitle(programme);
+  const isLongTitle = hasLargeText || title.length > MAX_LARGE_TITLE_LENGTH;
   const episode = joinDetails(programme.episode, programme.subtitle);
   return (
     <View style={styles.summary}>
       <View style={styles.titles}>
         {overline}
-        <AppText role="heading" variant={getTitleVariant(title, isCompact || isShort)} selectable>
+        <AppText
+          role="heading"
+          variant={getTitleVariant(isLongTitle, isCompact || isShort)}
+          selectable
+        >
           {title}
         </AppText>
         {episode !== '' && <AppText color="textMuted">{episode}</AppText>}
@@ -49,8 +54,8 @@ export function ProgrammeSummary({
   );
 }
 
-function getTitleVariant(title: string, isPhone: boolean): TextVariant {
-  if (title.length > MAX_LARGE_TITLE_LENGTH) {
+function getTitleVariant(isLongTitle: boolean, isPhone: boolean): TextVariant {
+  if (isLongTitle) {
     return isPhone ? 'heading' : 'title';
   }
   return isPhone ? 'title' : 'display';

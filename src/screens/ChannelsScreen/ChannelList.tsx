@@ -113,8 +113,8 @@ export function ChannelList({
 }
 
 export function useColumnCount(): number {
-  const { isCompact, isWide } = useBreakpoint();
-  return isCompact || isWide ? 1 : 2;
+  const { isCompact, isWide, hasLargeText } = useBreakpoint();
+  return isCompact || isWide || hasLargeText ? 1 : 2;
 }
 
 const styles = StyleSheet.create({

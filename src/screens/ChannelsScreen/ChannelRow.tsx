@@ -11,6 +11,7 @@ import { RecordingIndicator } from '@/components/RecordingIndicator';
 import { SelectableRow } from '@/components/SelectableRow';
 import { SkeletonBlock } from '@/components/SkeletonRows';
 import { Touchable } from '@/components/Touchable';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import { type Channel, formatChannelLabel } from '@/models/channel';
@@ -44,6 +45,7 @@ export const ChannelRow = memo(function ChannelRow({
 }: ChannelRowProps): ReactNode {
   const { t } = useTranslation(['channels', 'common']);
   const { formatTime } = useFormatters();
+  const { hasLargeText } = useBreakpoint();
   const { uuid } = channel;
   const playback = usePlayChannel(uuid);
   const event = useAppSelector(state => selectCurrentEvent(state, uuid));
@@ -88,7 +90,7 @@ export const ChannelRow = memo(function ChannelRow({
               <AppText
                 variant={event ? 'rowTitle' : 'body'}
                 color={event ? 'text' : 'textMuted'}
-                numberOfLines={1}
+                numberOfLines={hasLargeText ? 2 : 1}
                 style={styles.shrinking}
               >
                 {title}

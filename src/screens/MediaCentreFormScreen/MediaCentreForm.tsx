@@ -27,26 +27,24 @@ export function MediaCentreForm({ mediaCentre, password }: MediaCentreFormProps)
   const { control, setFocus } = form;
   const leadingFieldProps = { control, enterKeyHint: 'next', submitBehavior: 'submit' } as const;
 
-  const footer = (
-    <>
-      {testReport && <ResultNotice {...testReport} />}
-      <View style={styles.row}>
-        <Button title={t('common:test')} isPending={isTesting} onPress={test} style={styles.half} />
-        <Button
-          title={t('common:save')}
-          variant="primary"
-          isPending={isSaving}
-          onPress={save}
-          style={styles.half}
-        />
-      </View>
-    </>
+  const buttons = (
+    <View style={styles.row}>
+      <Button title={t('common:test')} isPending={isTesting} onPress={test} style={styles.half} />
+      <Button
+        title={t('common:save')}
+        variant="primary"
+        isPending={isSaving}
+        onPress={save}
+        style={styles.half}
+      />
+    </View>
   );
 
   return (
     <FormScreen
       title={t(mediaCentre ? 'mediaCentreForm.editTitle' : 'mediaCentres.add')}
-      footer={footer}
+      result={testReport && <ResultNotice {...testReport} />}
+      buttons={buttons}
     >
       <FormField
         {...leadingFieldProps}

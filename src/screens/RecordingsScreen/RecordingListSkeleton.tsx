@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SkeletonBlock, SkeletonRows } from '@/components/SkeletonRows';
 import type { RecordingGrouping } from '@/models/recordingSections';
@@ -9,19 +9,13 @@ import { ROW_HEIGHT, THUMBNAIL_SIZE } from './RowFrame';
 import { useColumnCount } from './useColumnCount';
 
 export function RecordingListSkeleton({ grouping }: { grouping: RecordingGrouping }): ReactNode {
-  const { height } = useWindowDimensions();
   const columnCount = useColumnCount(grouping);
   return (
     <>
       <View style={styles.heading}>
         <SkeletonBlock width={88} height={10} />
       </View>
-      <SkeletonRows
-        rowCount={Math.ceil(height / ROW_HEIGHT)}
-        columnCount={columnCount}
-        rowHeight={ROW_HEIGHT}
-        leadingSize={THUMBNAIL_SIZE}
-      />
+      <SkeletonRows columnCount={columnCount} rowHeight={ROW_HEIGHT} leadingSize={THUMBNAIL_SIZE} />
     </>
   );
 }

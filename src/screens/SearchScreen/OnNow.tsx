@@ -32,11 +32,12 @@ interface OnNowProps {
 
 /** Rails of the running events, by genre. */
 export function OnNow({ header, hasBanner = true }: OnNowProps): ReactNode {
-  const { t } = useTranslation(['search', 'common']);
+  const { t } = useTranslation(['search', 'common', 'channels']);
   const listPadding = useListPadding();
   const listRef = useRef<FlatList<GenreGroup>>(null);
   useScrollToTop(listRef);
-  const { result, failure, refresh, refreshControl, revalidate } = useEventQuery(RUNNING_QUERY);
+  const { result, failure, isLoading, refresh, refreshControl, revalidate } =
+    useEventQuery(RUNNING_QUERY);
   const events = useAppSelector(state => selectUnendedEvents(state, result), shallowEqual);
   const channels = useAppSelector(selectChannels);
   const groups = useMemo(() => groupByGenre(sortByChannel(events, channels)), [events, channels]);
@@ -54,7 +55,19 @@ export function OnNow({ header, hasBanner = true }: OnNowProps): ReactNode {
       return failure ? <FailureState failure={failure} onRetry={refresh} /> : <SkeletonRails />;
     }
     const message = t(result.isFromCache ? 'onNow.emptyCache' : 'onNow.emptyGuide');
-    return <EmptyState icon="tv" title={t('onNow.emptyTitle')} message={message} />;
+    return (
+      <EmptyState
+        icon="tv"
+        title={t('onNow.emptyTitle')}
+        message={message}
+        action={{
+          title: t('channels:refresh'),
+          icon: 'rotate-cw',
+          isPending: isLoading,
+          onPress: refresh,
+        }}
+      />
+    );
   }
 
   const otherTitle = t(groups.length > 1 ? 'onNow.otherGenres' : 'onNow.allChannels');

@@ -6,7 +6,7 @@ import { RAIL_CARD_WIDTH } from '@/components/ProgrammeCard';
 import { SkeletonBlock } from '@/components/SkeletonRows';
 import { ARTWORK_ASPECT_RATIO, sizes, spacing } from '@/themes';
 
-const RAIL_COUNT = 3;
+const RAIL_COUNT = 5;
 const CARD_COUNT = 4;
 
 /** The loading state of the On now rails. */

@@ -52,10 +52,12 @@ export function SearchScreen(): ReactNode {
     }
   }
 
+  // On now uses the same endpoint, so it would repeat the failure.
+  const hasSearchFailed = search.failure !== undefined && !search.result;
   const detail = selectedEvent ? (
     <EventPane key={selectedEvent.eventId} event={selectedEvent} />
   ) : (
-    <OnNow hasBanner={!input.query} />
+    !hasSearchFailed && <OnNow hasBanner={!input.query} />
   );
   return (
     <SplitView detail={detail}>

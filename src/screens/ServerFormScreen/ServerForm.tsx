@@ -29,31 +29,32 @@ export function ServerForm({ server, password }: { server?: Server; password: st
   const isUnsupported =
     testResult?.status === 'failed' && testResult.failure.kind === 'unsupportedVersion';
 
-  const footer = (
-    <>
-      {testResult && <TestResultNotice result={testResult} control={control} />}
-      <View style={styles.row}>
-        <Button
-          title={t('common:test')}
-          isPending={pendingAction === 'test'}
-          disabled={pendingAction === 'save'}
-          onPress={test}
-          style={styles.half}
-        />
-        <Button
-          title={t('common:save')}
-          variant="primary"
-          isPending={pendingAction === 'save'}
-          disabled={pendingAction === 'test' || isUnsupported}
-          onPress={save}
-          style={styles.half}
-        />
-      </View>
-    </>
+  const buttons = (
+    <View style={styles.row}>
+      <Button
+        title={t('common:test')}
+        isPending={pendingAction === 'test'}
+        disabled={pendingAction === 'save'}
+        onPress={test}
+        style={styles.half}
+      />
+      <Button
+        title={t('common:save')}
+        variant="primary"
+        isPending={pendingAction === 'save'}
+        disabled={pendingAction === 'test' || isUnsupported}
+        onPress={save}
+        style={styles.half}
+      />
+    </View>
   );
 
   return (
-    <FormScreen title={server ? t('form.editTitle') : t('add')} footer={footer}>
+    <FormScreen
+      title={server ? t('form.editTitle') : t('add')}
+      result={testResult && <TestResultNotice result={testResult} control={control} />}
+      buttons={buttons}
+    >
       <FormField
         control={control}
         name="name"

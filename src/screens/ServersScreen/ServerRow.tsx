@@ -72,8 +72,8 @@ export function ServerRow({ server, isActive, onOpen, onEdit }: ServerRowProps):
             <Icon name="server" color={isActive ? 'textOnInverse' : 'textMuted'} />
           </View>
           <View style={styles.details}>
-            <View style={styles.line}>
-              <AppText variant="rowTitle" numberOfLines={1} style={styles.shrinking}>
+            <View style={[styles.line, styles.wrapping]}>
+              <AppText variant="rowTitle" numberOfLines={2} style={styles.shrinking}>
                 {name}
               </AppText>
               {isActive && <Badge title={t('active')} />}
@@ -127,5 +127,6 @@ const styles = StyleSheet.create({
   activeTile: { backgroundColor: colors.inverse },
   details: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrapping: { flexWrap: 'wrap', rowGap: 2 },
   shrinking: { flexShrink: 1 },
 });

@@ -27,7 +27,7 @@ export function ChoiceSetting<Value>({
   value,
   onChange,
 }: ChoiceSettingProps<Value>): ReactNode {
-  const { isWide } = useBreakpoint();
+  const { isWide, hasLargeText } = useBreakpoint();
   const dialogs = useDialogs();
 
   async function chooseOption(): Promise<void> {
@@ -45,7 +45,7 @@ export function ChoiceSetting<Value>({
     }
   }
 
-  if (!isWide) {
+  if (!isWide || hasLargeText) {
     return (
       <ListRow
         icon={icon}
