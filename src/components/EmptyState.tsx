@@ -22,6 +22,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
   const { isShort, hasLargeText } = useBreakpoint();
   const isDense = isShort || hasLargeText;
+  const textStyle = [styles.text, hasLargeText && styles.largeText];
   return (
     <View style={[styles.container, isDense && styles.dense]}>
       {!isDense && (
@@ -29,11 +30,11 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
           <Icon name={icon} size={30} color="textMuted" />
         </View>
       )}
-      <AppText role="heading" variant="heading" style={styles.text}>
+      <AppText role="heading" variant="heading" style={textStyle}>
         {title}
       </AppText>
       {message ? (
-        <AppText color="textMuted" style={styles.text}>
+        <AppText color="textMuted" style={textStyle}>
           {message}
         </AppText>
       ) : null}
@@ -44,16 +45,17 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
 
 interface FailureStateProps {
   failure: Failure;
+  isRetrying?: boolean;
   onRetry: () => void;
 }
 
-export function FailureState({ failure, onRetry }: FailureStateProps): ReactNode {
+export function FailureState({ failure, isRetrying, onRetry }: FailureStateProps): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon={isConnectionFailure(failure) ? 'wifi-off' : 'circle-alert'}
       {...describeFailure(failure)}
-      action={{ title: t('retry'), icon: 'rotate-cw', onPress: onRetry }}
+      action={{ title: t('retry'), icon: 'rotate-cw', isPending: isRetrying, onPress: onRetry }}
     />
   );
 }
@@ -78,5 +80,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
   },
   text: { maxWidth: 360, textAlign: 'center' },
+  largeText: { maxWidth: sizes.contentWidth },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
 });

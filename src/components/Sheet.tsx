@@ -20,11 +20,18 @@ const ENTER_DISTANCE = 64;
 const DISMISS_DRAG_DISTANCE = 80;
 const DOUBLE_TAP_INTERVAL_MS = 350;
 
+interface SheetProps {
+  onClose: () => void;
+  /** Widens the centred dialog for content in two columns. */
+  hasColumns?: boolean;
+}
+
 /** Covers its parent: a bottom sheet in a compact window, otherwise a centred dialog. */
 export function Sheet({
   onClose,
+  hasColumns = false,
   children,
-}: PropsWithChildren<{ onClose: () => void }>): ReactNode {
+}: PropsWithChildren<SheetProps>): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useBreakpoint();
   const insets = useSafeAreaInsets();
@@ -52,12 +59,20 @@ export function Sheet({
         styles.overlay,
         isCompact ? styles.bottomAligned : styles.centred,
         { paddingTop: insets.top + spacing.lg },
-        !isCompact && { paddingBottom: insets.bottom + spacing.lg },
+        !isCompact && {
+          paddingBottom: insets.bottom + spacing.lg,
+          paddingHorizontal: Math.max(insets.left, insets.right, sizes.gutter),
+        },
       ]}
     >
       <Pressable role="button" aria-label={t('close')} onPress={onClose} style={styles.scrim} />
       <Animated.View
-        style={[styles.panel, !isCompact && styles.dialog, { transform: [{ translateY: offset }] }]}
+        style={[
+          styles.panel,
+          !isCompact && styles.dialog,
+          hasColumns && styles.wideDialog,
+          { transform: [{ translateY: offset }] },
+        ]}
       >
         {isCompact && (
           <View style={styles.handleArea} {...dragResponder.panHandlers}>
@@ -124,6 +139,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.track,
   },
+  wideDialog: { maxWidth: sizes.contentWidth },
   scroller: { flexGrow: 0 },
   dialogContent: { paddingVertical: spacing.lg },
   handleArea: { height: 28, alignItems: 'center', paddingTop: spacing.sm },

@@ -36,7 +36,7 @@ export function TabHeader({
             role="heading"
             variant={isShort ? 'heading' : 'title'}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.3}
             style={styles.shrinking}
           >
             {title}

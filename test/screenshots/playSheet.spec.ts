@@ -69,8 +69,11 @@ defineScenario('cast failed', { isRunPerSize: true }, async ({ page }) => {
 
 defineScenario('offline', {}, async ({ page, server }) => {
   await openChannelSheet(page);
+  await page.getByRole('heading', { name: 'The Keeper’s Light' }).waitFor();
+  await page.getByRole('button', { name: 'Open in VLC' }).hover();
   server.configure({ isOff: true });
-  await page.getByRole('button', { name: 'Open in VLC' }).click();
+  // A background request can detect the outage first, which disables the row.
+  await page.getByRole('button', { name: 'Open in VLC' }).click({ force: true });
   await page.getByRole('button', { name: 'Watch here', disabled: true }).waitFor();
 });
 

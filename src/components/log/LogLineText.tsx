@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import type { LogLine } from '@/models/logLine';
 import { sizes, spacing } from '@/themes';
 
@@ -15,8 +16,14 @@ export const LogLineText = memo(function LogLineText({
   line: { time, subsystem, message, isProblem },
   isTruncated = false,
 }: LogLineTextProps): ReactNode {
+  const { isCompact, hasLargeText } = useBreakpoint();
+  const isStacked = isCompact && hasLargeText;
   return (
-    <View testID="logLine" accessible style={[styles.line, !isTruncated && styles.spaced]}>
+    <View
+      testID="logLine"
+      accessible
+      style={[styles.line, !isStacked && styles.columns, !isTruncated && styles.spaced]}
+    >
       {time && (
         <AppText variant="log" color="textMuted">
           {time}
@@ -27,7 +34,7 @@ export const LogLineText = memo(function LogLineText({
         color="textBody"
         numberOfLines={isTruncated ? 1 : undefined}
         selectable={!isTruncated}
-        style={styles.message}
+        style={!isStacked && styles.message}
       >
         {subsystem && (
           <AppText variant="log" color={isProblem ? 'warning' : 'accent'}>
@@ -41,7 +48,8 @@ export const LogLineText = memo(function LogLineText({
 });
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: sizes.gutter },
+  line: { paddingHorizontal: sizes.gutter },
+  columns: { flexDirection: 'row', gap: spacing.sm },
   spaced: { paddingVertical: 3 },
   message: { flex: 1 },
 });

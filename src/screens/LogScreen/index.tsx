@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { NoPermissionState } from '@/components/NoPermissionState';
 import { LogPauseButton } from '@/components/log/LogPauseButton';
 import { LogViewer } from '@/components/log/LogViewer';
+import { NoPermissionState } from '@/components/NoPermissionState';
 import { useFocusActions } from '@/hooks/useFocusActions';
 import { useAppSelector } from '@/hooks/useStore';
 import { DetailHeader } from '@/layouts/DetailHeader';
 import { Screen } from '@/layouts/Screen';
+import { ScrollingContent } from '@/layouts/ScrollingContent';
 import { selectCanReadLog } from '@/store/log/selectors';
 import { logHidden, logShown } from '@/store/log/slice';
 import { spacing } from '@/themes';
@@ -27,7 +28,12 @@ export function LogScreen(): ReactNode {
       {canReadLog ? (
         <LogViewer />
       ) : (
-        <NoPermissionState title={t('log.noPermissionTitle')} message={t('noPermission.remedy')} />
+        <ScrollingContent>
+          <NoPermissionState
+            title={t('log.noPermissionTitle')}
+            message={t('noPermission.remedy')}
+          />
+        </ScrollingContent>
       )}
     </Screen>
   );

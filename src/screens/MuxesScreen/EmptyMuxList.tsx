@@ -17,8 +17,8 @@ export function EmptyMuxList({ onClearSearch, onRefresh }: EmptyMuxListProps): R
   const { t } = useTranslation('muxes');
   const { items, fetchTime, isRefreshing, failure } = useAppSelector(selectMuxList);
   if (fetchTime === undefined) {
-    return failure && !isRefreshing ? (
-      <FailureState failure={failure} onRetry={onRefresh} />
+    return failure ? (
+      <FailureState failure={failure} isRetrying={isRefreshing} onRetry={onRefresh} />
     ) : (
       <SkeletonRows rowHeight={68} leadingSize={NETWORK_TILE_SIZE} />
     );

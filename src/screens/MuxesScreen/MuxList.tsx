@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useCallback } from 'react';
-import type { RefreshControlProps } from 'react-native';
+import { type RefreshControlProps, StyleSheet } from 'react-native';
 
 import { useListPadding } from '@/layouts/Screen';
 import type { MuxListItem } from '@/models/muxNetwork';
@@ -12,6 +12,8 @@ interface MuxListProps {
   items: MuxListItem[];
   selectedUuid: string | undefined;
   emptyState: ReactElement;
+  /** Keeps `emptyState` at the top, because the keyboard covers the centre. */
+  isSearching: boolean;
   refreshControl: ReactElement<RefreshControlProps>;
   onSetExpanded: (networkUuid: string, isExpanded: boolean) => void;
   onSelectMux: ((uuid: string) => void) | undefined;
@@ -22,6 +24,7 @@ export function MuxList({
   items,
   selectedUuid,
   emptyState,
+  isSearching,
   refreshControl,
   onSetExpanded,
   onSelectMux,
@@ -57,7 +60,7 @@ export function MuxList({
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={listPadding}
+      contentContainerStyle={[listPadding, !isSearching && styles.growing]}
     />
   );
 }
@@ -65,3 +68,7 @@ export function MuxList({
 function getItemKey(item: MuxListItem): string {
   return item.kind === 'network' ? `network/${item.network.uuid}` : item.mux.uuid;
 }
+
+const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
+});

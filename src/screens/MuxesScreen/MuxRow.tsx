@@ -63,7 +63,7 @@ export const MuxRow = memo(function MuxRow({
             <AppText
               variant="rowTitle"
               color={isEnabled ? 'text' : 'textMuted'}
-              numberOfLines={1}
+              numberOfLines={2}
               style={styles.title}
             >
               {title}
@@ -105,7 +105,12 @@ const styles = StyleSheet.create({
   },
   symbol: { width: NETWORK_TILE_SIZE.width, alignItems: 'center', marginRight: spacing.md },
   details: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   title: { flexShrink: 1 },
   playColumn: { width: PLAY_COLUMN_WIDTH, alignItems: 'center' },
   unavailable: { opacity: opacities.disabled },

@@ -5,12 +5,14 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { NoPermissionState } from '@/components/NoPermissionState';
+import { PaneSkeleton } from '@/components/programme/PaneSkeleton';
 import { SearchField } from '@/components/SearchField';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { DetailHeader } from '@/layouts/DetailHeader';
 import { Screen } from '@/layouts/Screen';
+import { ScrollingContent } from '@/layouts/ScrollingContent';
 import { SplitView } from '@/layouts/SplitView';
 import { selectCanBrowseMuxes, selectMux, selectMuxList } from '@/store/muxes/selectors';
 import { muxesClosed, muxesOpened, muxesRefreshRequested } from '@/store/muxes/slice';
@@ -41,7 +43,9 @@ export function MuxesScreen(): ReactNode {
   return (
     <Screen>
       <DetailHeader title={t('title')} />
-      <NoPermissionState title={t('noPermission.title')} message={t('noPermission.message')} />
+      <ScrollingContent>
+        <NoPermissionState title={t('noPermission.title')} message={t('noPermission.message')} />
+      </ScrollingContent>
     </Screen>
   );
 }
@@ -67,8 +71,13 @@ function MuxBrowser(): ReactNode {
   );
 
   const hasData = fetchTime !== undefined;
+  const isLoading = !hasData && !failure;
+  const detail = selectedMux && <MuxDetail mux={selectedMux} onPlay={playMux} />;
   return (
-    <SplitView detail={selectedMux && <MuxDetail mux={selectedMux} onPlay={playMux} />}>
+    <SplitView
+      detail={isLoading ? <PaneSkeleton /> : detail}
+      isSinglePane={!isLoading && allMuxes.length === 0}
+    >
       <DetailHeader title={t('title')}>
         {isRefreshing && hasData && (
           <ActivityIndicator
@@ -81,7 +90,7 @@ function MuxBrowser(): ReactNode {
       {hasData && (
         <ConnectionBanner fetchTime={fetchTime} refreshFailure={failure} onRetry={refresh} />
       )}
-      {allMuxes.length > 0 && (
+      {(isLoading || allMuxes.length > 0) && (
         <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
       )}
       {/* The key starts the results of each search at the top. */}
@@ -90,6 +99,7 @@ function MuxBrowser(): ReactNode {
         items={items}
         selectedUuid={isWide ? selectedMux?.uuid : undefined}
         emptyState={<EmptyMuxList onClearSearch={() => setSearchText('')} onRefresh={refresh} />}
+        isSearching={query !== ''}
         refreshControl={refreshControl}
         onSetExpanded={setNetworkExpanded}
         onSelectMux={isWide ? setSelectedUuid : undefined}

@@ -5,14 +5,16 @@ import { AppText } from '@/components/AppText';
 import { Artwork } from '@/components/Artwork';
 import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { ARTWORK_ASPECT_RATIO, colors, sizes, spacing } from '@/themes';
 
 import type { StreamSummary } from './useStreamSummary';
 
 export function StreamHeader({ summary }: { summary: StreamSummary }): ReactNode {
   const { heading, caption, artwork, progress } = summary;
+  const { isCompact, hasLargeText } = useBreakpoint();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isCompact && hasLargeText && styles.stacked]}>
       {artwork ? (
         <Artwork
           {...artwork}
@@ -44,6 +46,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.gutter,
     paddingBottom: spacing.lg,
   },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   artwork: { width: 112, borderRadius: sizes.radius },
   muxTile: {
     aspectRatio: ARTWORK_ASPECT_RATIO,
@@ -51,5 +54,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.surfaceActive,
   },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });

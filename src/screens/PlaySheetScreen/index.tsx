@@ -1,14 +1,17 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { useGoBack } from '@/hooks/useGoBack';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { EmptyState } from '@/components/EmptyState';
 import { Sheet } from '@/components/Sheet';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useAppSelector } from '@/hooks/useStore';
 import type { StreamTarget } from '@/models/stream';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectDefaultProfileName } from '@/store/playTargets/selectors';
+import { colors } from '@/themes';
 
 import { PlayTargetList } from './PlayTargetList';
 import { ProfilePicker } from './ProfilePicker';
@@ -25,6 +28,8 @@ export function PlaySheetScreen({ navigation, route }: ScreenProps<'PlaySheet'>)
   const profile = chosenProfile ?? defaultProfile;
   const target: StreamTarget = kind === 'channel' ? { kind, uuid, profile } : { kind, uuid };
   const closeSheet = useGoBack();
+  const { isCompact, isShort, hasLargeText } = useBreakpoint();
+  const hasColumns = isShort && !isCompact && !hasLargeText;
 
   if (!summary) {
     return (
@@ -38,16 +43,32 @@ export function PlaySheetScreen({ navigation, route }: ScreenProps<'PlaySheet'>)
       </Sheet>
     );
   }
+  const profilePicker = kind === 'channel' && (
+    <ProfilePicker selectedName={profile} onSelect={setChosenProfile} />
+  );
   return (
-    <Sheet onClose={closeSheet}>
-      <StreamHeader summary={summary} />
-      <ConnectionBanner />
-      <WatchButtons
-        resumeSeconds={summary.resumeSeconds}
-        onWatch={startSeconds => navigation.replace('Player', { target, startSeconds })}
-      />
-      <PlayTargetList stream={{ target, title: summary.streamTitle }} onClose={closeSheet} />
-      {kind === 'channel' && <ProfilePicker selectedName={profile} onSelect={setChosenProfile} />}
+    <Sheet hasColumns={hasColumns} onClose={closeSheet}>
+      <View style={hasColumns && styles.columns}>
+        <View style={hasColumns && styles.column}>
+          <StreamHeader summary={summary} />
+          <ConnectionBanner />
+          <WatchButtons
+            resumeSeconds={summary.resumeSeconds}
+            onWatch={startSeconds => navigation.replace('Player', { target, startSeconds })}
+          />
+          {hasColumns && profilePicker}
+        </View>
+        <View style={hasColumns && [styles.column, styles.targetColumn]}>
+          <PlayTargetList stream={{ target, title: summary.streamTitle }} onClose={closeSheet} />
+        </View>
+      </View>
+      {!hasColumns && profilePicker}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+  targetColumn: { borderLeftWidth: 1, borderLeftColor: colors.track },
+});

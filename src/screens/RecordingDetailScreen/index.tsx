@@ -8,6 +8,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { DetailHeader } from '@/layouts/DetailHeader';
 import { ProgrammeScreen } from '@/layouts/ProgrammeScreen';
 import { Screen } from '@/layouts/Screen';
+import { ScrollingContent } from '@/layouts/ScrollingContent';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectRecording, selectRecordingList } from '@/store/recordings/selectors';
 import { formatTitle } from '@/utils/formatters';
@@ -53,12 +54,14 @@ function MissingRecording({ onBack }: { onBack: () => void }): ReactNode {
   return (
     <>
       <DetailHeader title={t('detail.title')} />
-      <EmptyState
-        icon="circle-off"
-        title={t('empty.gone.title')}
-        message={t('empty.gone.message')}
-        action={{ title: t('empty.gone.action'), onPress: () => onBack() }}
-      />
+      <ScrollingContent>
+        <EmptyState
+          icon="circle-off"
+          title={t('empty.gone.title')}
+          message={t('empty.gone.message')}
+          action={{ title: t('empty.gone.action'), onPress: () => onBack() }}
+        />
+      </ScrollingContent>
     </>
   );
 }

@@ -39,13 +39,14 @@ export function RowFrame({
   style,
   ...touchableProps
 }: RowFrameProps): ReactNode {
-  const { hasLargeText } = useBreakpoint();
+  const { isCompact, isWide, hasLargeText } = useBreakpoint();
+  const hasSmallThumbnail = hasLargeText && (isCompact || isWide);
   const lineCount = hasLargeText ? 3 : 1;
   return (
     <Touchable feedback="highlight" style={[styles.row, style]} {...touchableProps}>
       <Artwork
         {...artwork}
-        style={[styles.thumbnail, artwork.style, hasLargeText && styles.smallThumbnail]}
+        style={[styles.thumbnail, artwork.style, hasSmallThumbnail && styles.smallThumbnail]}
       />
       <View style={styles.text}>
         <View style={styles.titleRow}>

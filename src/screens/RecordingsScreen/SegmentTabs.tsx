@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
@@ -18,18 +18,11 @@ interface SegmentTabsProps {
   onSelect: (segment: RecordingSegment) => void;
 }
 
-/** It scrolls because large text can exceed the width of a phone. */
+/** The tabs wrap because large text can exceed the width of a phone. */
 export function SegmentTabs({ activeSegment, segments, onSelect }: SegmentTabsProps): ReactNode {
   const { t } = useTranslation('recordings');
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.tabs}
-    >
+    <View role="tablist" style={styles.bar}>
       {RECORDING_SEGMENTS.map(segment => {
         const isActive = segment === activeSegment;
         const name = t(`segments.${segment}`);
@@ -49,13 +42,19 @@ export function SegmentTabs({ activeSegment, segments, onSelect }: SegmentTabsPr
           </Touchable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  tabs: { gap: spacing.xl, paddingHorizontal: sizes.gutter },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xl,
+    paddingHorizontal: sizes.gutter,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
   tab: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

@@ -12,6 +12,7 @@ import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { Screen, useListPadding } from '@/layouts/Screen';
+import { ScrollingContent } from '@/layouts/ScrollingContent';
 import { SplitView } from '@/layouts/SplitView';
 import { TabHeader } from '@/layouts/TabHeader';
 import type { RecordingSegment } from '@/models/recordingSections';
@@ -57,10 +58,12 @@ export function RecordingsScreen(): ReactNode {
     <Screen>
       <TabHeader title={t('navigation:Recordings')} />
       <ConnectionBanner />
-      <NoPermissionState
-        title={t('empty.noPermission.title')}
-        message={t('empty.noPermission.message')}
-      />
+      <ScrollingContent>
+        <NoPermissionState
+          title={t('empty.noPermission.title')}
+          message={t('empty.noPermission.message')}
+        />
+      </ScrollingContent>
     </Screen>
   );
 }
@@ -72,7 +75,7 @@ function RecordingBrowser(): ReactNode {
   const { refresh, refreshControl } = useRefreshControl(isRefreshing, [recordingsRefreshRequested]);
   const ruleFailure = useAppSelector(state => selectSeriesRuleList(state).failure);
   const isLoaded = fetchTime !== undefined;
-  const isLoading = !isLoaded && (!failure || isRefreshing);
+  const isLoading = !isLoaded && !failure;
 
   const defaultSegment = useAppSelector(selectDefaultSegment);
   const [segment, setSegment] = useState<RecordingSegment>();
@@ -129,8 +132,10 @@ function RecordingBrowser(): ReactNode {
           refreshControl={refreshControl}
         />
       )}
-      {!isLoaded && failure && !isRefreshing && (
-        <FailureState failure={failure} onRetry={refresh} />
+      {!isLoaded && failure && (
+        <ScrollingContent>
+          <FailureState failure={failure} isRetrying={isRefreshing} onRetry={refresh} />
+        </ScrollingContent>
       )}
       {isLoading && <RecordingListSkeleton grouping={grouping} />}
     </SplitView>

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { EmptyState, FailureState } from '@/components/EmptyState';
+import { EmptyState } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsOffline } from '@/store/connection/selectors';
 import { selectCanBrowseMuxes } from '@/store/muxes/selectors';
@@ -13,6 +15,8 @@ import {
   selectActivityFailure,
   selectHasAdminAccess,
 } from '@/store/status/selectors';
+import { sizes } from '@/themes';
+import { describeFailure } from '@/utils/describeFailure';
 
 import { MissingAdminRight } from './MissingAdminRight';
 import { SectionHeader } from './SectionHeader';
@@ -21,7 +25,7 @@ import { TunerList } from './TunerList';
 
 /** The tuners and the subscriptions, or the reason why they are absent. */
 export function ActivitySections({ onRetry }: { onRetry: () => void }): ReactNode {
-  const { t } = useTranslation('status');
+  const { t } = useTranslation(['status', 'common']);
   const navigation = useNavigation();
   const areRightsKnown = useAppSelector(state => selectActiveServer(state)?.info !== undefined);
   const hasAdminAccess = useAppSelector(selectHasAdminAccess);
@@ -41,7 +45,14 @@ export function ActivitySections({ onRetry }: { onRetry: () => void }): ReactNod
       );
     }
     if (!activity && failure) {
-      return <FailureState failure={failure} onRetry={onRetry} />;
+      return (
+        <Notice
+          tone="warning"
+          {...describeFailure(failure)}
+          action={{ title: t('common:retry'), onPress: onRetry }}
+          style={styles.failure}
+        />
+      );
     }
     return (
       <>
@@ -74,3 +85,7 @@ export function ActivitySections({ onRetry }: { onRetry: () => void }): ReactNod
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  failure: { marginHorizontal: sizes.gutter },
+});

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { ProgressBar } from '@/components/ProgressBar';
 import { SkeletonBlock } from '@/components/SkeletonRows';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import type { DiskSpace } from '@/models/serverStatus';
@@ -63,11 +64,12 @@ function DiskSummary({
 }: DiskSummaryProps): ReactNode {
   const { t } = useTranslation('status');
   const { formatBytes } = useFormatters();
+  const { hasLargeText } = useBreakpoint();
   const usedFraction = Math.max(1 - freeBytes / totalBytes, 0);
   const isAlmostFull = usedFraction >= ALMOST_FULL_FRACTION;
   return (
     <>
-      <View accessible style={styles.diskRow}>
+      <View accessible style={!hasLargeText && styles.diskRow}>
         <View style={styles.figure}>
           <AppText variant="overline" color="textMuted">
             {t('summary.freeSpace')}
@@ -77,7 +79,7 @@ function DiskSummary({
             {isAlmostFull && <Badge tone="warning" title={t('summary.lowSpace')} />}
           </View>
         </View>
-        <View style={styles.captions}>
+        <View style={!hasLargeText && styles.captions}>
           <AppText variant="caption" color="textMuted">
             {t('summary.total', { size: formatBytes(totalBytes) })}
           </AppText>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -9,6 +9,9 @@ import { parseTuning, rateSignal, type SignalQuality } from '@/models/reception'
 import type { SignalMeasurement, TunerInput } from '@/models/serverStatus';
 import { type ColorName, colors, sizes, spacing } from '@/themes';
 import { joinDetails } from '@/utils/text';
+
+/** At a font scale of 1. With less width for each, the meters stack. */
+const MIN_METER_WIDTH = 116;
 
 const QUALITY_COLORS: Record<SignalQuality, ColorName> = {
   good: 'success',
@@ -57,6 +60,18 @@ export function TunerCard({ input }: { input: TunerInput }): ReactNode {
   );
 }
 
+export function TunerCardSkeleton(): ReactNode {
+  return (
+    <View style={styles.card}>
+      <View style={styles.skeletonName} />
+      <View style={styles.meters}>
+        <View style={styles.skeletonMeter} />
+        <View style={styles.skeletonMeter} />
+      </View>
+    </View>
+  );
+}
+
 interface SignalMeterProps {
   title: string;
   measurement: SignalMeasurement;
@@ -67,12 +82,13 @@ function SignalMeter({ title, measurement, isSatellite }: SignalMeterProps): Rea
   const { t } = useTranslation('status');
   const value = useFormatters().formatSignal(measurement);
   const { fraction, quality } = rateSignal(measurement, isSatellite);
+  const flexBasis = MIN_METER_WIDTH * useWindowDimensions().fontScale;
   return (
     <View
       accessible
       role="group"
       aria-label={`${title} ${value}, ${t(`tuners.quality.${quality}`)}`}
-      style={styles.meter}
+      style={[styles.meter, { flexBasis }]}
     >
       <View style={styles.pair}>
         <AppText variant="caption" color="textBody">
@@ -103,6 +119,14 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   shrinking: { flexShrink: 1 },
-  meters: { flexDirection: 'row', gap: spacing.lg },
-  meter: { flex: 1, gap: spacing.xs },
+  meters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
+  meter: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
+  skeletonName: {
+    width: '36%',
+    height: 14,
+    marginBottom: spacing.xxl,
+    borderRadius: sizes.radius,
+    backgroundColor: colors.surfaceActive,
+  },
+  skeletonMeter: { flex: 1, height: 3, backgroundColor: colors.track },
 });

@@ -2,28 +2,26 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SkeletonBlock } from '@/components/SkeletonRows';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import type { TunerInput } from '@/models/serverStatus';
 import { sizes, spacing } from '@/themes';
 
 import { SectionMessage } from './SectionMessage';
-import { TunerCard } from './TunerCard';
+import { TunerCard, TunerCardSkeleton } from './TunerCard';
 
-const SKELETON_CARD_HEIGHT = 84;
 const CELL_PADDING = spacing.xs;
 
 /** `inputs` is undefined while it is loading. */
 export function TunerList({ inputs }: { inputs: TunerInput[] | undefined }): ReactNode {
   const { t } = useTranslation(['status', 'common']);
-  const { isCompact, isWide } = useBreakpoint();
-  const cellStyle = [styles.cell, !isCompact && !isWide && styles.halfCell];
+  const { isCompact, isWide, hasLargeText } = useBreakpoint();
+  const cellStyle = [styles.cell, !isCompact && !isWide && !hasLargeText && styles.halfCell];
   if (!inputs) {
     return (
       <View role="progressbar" aria-label={t('common:loading')} accessible style={styles.grid}>
         {[0, 1].map(index => (
           <View key={index} style={cellStyle}>
-            <SkeletonBlock height={SKELETON_CARD_HEIGHT} />
+            <TunerCardSkeleton />
           </View>
         ))}
       </View>

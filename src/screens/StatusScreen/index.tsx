@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     flex: 1.25,
     borderLeftWidth: 1,
     borderLeftColor: colors.divider,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
   },
   content: { flexGrow: 1, paddingTop: spacing.xs },
 });
