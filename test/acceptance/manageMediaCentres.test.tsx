@@ -57,7 +57,7 @@ describe('a new media centre', () => {
     const { passwords, sqlite, runtime } = await fillForm();
 
     await press('Save');
-    await screen.findByText('Bedroom Kodi saved');
+    await screen.findByText('“Bedroom Kodi” saved');
 
     expect([...passwords.values()]).toContain(MEDIA_CENTRE_LOGIN.password);
     const storedData = [sqlite.exec('SELECT * FROM media_centres'), runtime.store.getState()];
@@ -121,10 +121,10 @@ describe('a saved media centre', () => {
     const { services, passwords } = await renderSettings({ hasSavedMediaCentre: true });
     await press('Options for Bedroom Kodi');
     await press('Delete');
-    await screen.findByText('Delete Bedroom Kodi?');
+    await screen.findByText('Delete “Bedroom Kodi”?');
 
     await press('Delete');
-    await screen.findByText('Bedroom Kodi deleted');
+    await screen.findByText('“Bedroom Kodi” deleted');
 
     expect(await services.database.mediaCentres.getAll()).toEqual([]);
     expect([...passwords.values()]).not.toContain(MEDIA_CENTRE_LOGIN.password);

@@ -106,5 +106,5 @@ defineScenario('detail error', {}, async ({ page, server }) => {
   server.injectFault({ kind: 'serverError', path: '/api/epg' });
   await searchChannels(page, '40.2');
   await page.getByRole('button', { name: /^40\.2/ }).click();
-  await page.getByText('The server reported an error').first().waitFor();
+  await page.getByRole('heading', { name: 'The server reported an error' }).waitFor();
 });

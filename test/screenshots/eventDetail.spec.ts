@@ -100,5 +100,6 @@ defineScenario('toast', { isRunPerSize: true }, async ({ page, server }) => {
   await openEvent(page, 'Under Northern Skies');
   server.injectFault({ kind: 'serverError', path: '/api/dvr/entry/create' });
   await page.getByRole('button', { name: 'Record', exact: true }).click();
+  await page.getByRole('button', { name: 'Record anyway' }).click();
   await page.getByText('The server reported an error').waitFor();
 });
