@@ -56,7 +56,7 @@ it('shows the recording, and not the channel with the same id, on 3.4', async ()
   expect(screen.getByRole('heading', { name: 'The Old Forest' })).toBeOnTheScreen();
 });
 
-it('counts the time left from the file of a recording that was stopped early', async () => {
+it('shows the length and the time left of the file of a recording that was stopped early', async () => {
   const stream = await waitForStream(await openRecording());
   emitVideoEvents(
     stream,
@@ -67,6 +67,7 @@ it('counts the time left from the file of a recording that was stopped early', a
   pressControl('Close player');
 
   expect(await screen.findAllByText(/\b7 min left/)).not.toEqual([]);
+  expect(screen.getByText(/ · 12 min$/)).toBeOnTheScreen();
 });
 
 describe('a recording that another client left at 10:00', () => {

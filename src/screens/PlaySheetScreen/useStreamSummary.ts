@@ -84,7 +84,7 @@ function useRecordingSummary(uuid: string): StreamSummary | undefined {
     caption: joinDetails(
       recording.channelName,
       formatDay(recording.start),
-      formatDuration(recording.stop - recording.start),
+      formatDuration(Math.min(recording.stop - recording.start, recordedSeconds)),
     ),
     streamTitle: title,
     artwork: { programme: recording, channel: channel ?? { name: recording.channelName } },

@@ -59,7 +59,11 @@ export function useRowText(recording: Recording, context: RecordingRowContext): 
     title: isEpisodeTitle ? episode : title,
     caption:
       context === 'dated'
-        ? joinDetails(formatTime(start), channelName, formatDuration(stop - start))
+        ? joinDetails(
+            formatTime(start),
+            channelName,
+            formatDuration(Math.min(stop - start, recordedSeconds)),
+          )
         : joinDetails(formatDayAndTime(start), channelName),
     statusLine: createStatusLine(),
   };
