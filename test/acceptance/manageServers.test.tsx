@@ -13,7 +13,7 @@ import {
 } from '@test/support/renderApp';
 import { fillServerForm, openServers } from '@test/support/serverForm';
 import { startTestServer } from '@test/support/startTestServer';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 function startServerWithChannel(name) {
   const channel = createChannel({ name });
@@ -51,6 +51,32 @@ it('shows only the channels of the server that was chosen', async () => {
 
   await findChannel('Kite');
   expect(screen.queryByRole('button', { name: 'Play Terra' })).toBeNull();
+});
+
+it('lists the last status of a server that is no longer the active one', async () => {
+  const device = await createTestDevice();
+  await saveActiveServer(device, await startServerWithChannel('Kite'), { name: 'Cabin' });
+  await saveActiveServer(device, await startTestServer({ isOff: true }));
+  await launchApp(device);
+  await screen.findByRole('button', { name: 'Retry' });
+  await openServers();
+  await press(/^Cabin, /);
+  await findChannel('Kite');
+
+  await openServers();
+
+  expect(
+    await screen.findByRole('button', { name: /^Living room, .*, Unreachable$/ }),
+  ).toBeVisible();
+});
+
+it('opens the form from the swipe action of a row', async () => {
+  await renderApp({ server: await startServerWithChannel('Terra') });
+  await openServers();
+
+  fireEvent.press(await screen.findByText('Edit', { includeHiddenElements: true }));
+
+  expect(await screen.findByDisplayValue('Living room')).toBeVisible();
 });
 
 it('removes every stored row and the password of a deleted server', async () => {
