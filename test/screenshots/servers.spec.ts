@@ -26,12 +26,16 @@ defineScenario('list', {}, async ({ page }) => {
   await page.getByText('Active').waitFor();
 });
 
-defineScenario('swiped row', { isRunPerSize: true }, async ({ page, size }) => {
+defineScenario('swiped row', {}, async ({ page }) => {
   await press(page, /Connected. Switch server/);
-  await page.getByText('Active').hover();
-  await page.mouse.down();
-  await page.mouse.move(0, size.insets.top + 80, { steps: 10 });
-  await page.mouse.up();
+  await page.getByText('Active').waitFor();
+  // A touch, because a mouse drag ends in a click that opens the server.
+  const session = await page.context().newCDPSession(page);
+  for (let x = 300; x >= 100; x -= 20) {
+    const type = x === 300 ? 'touchStart' : 'touchMove';
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y: 145 }] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 });
 
 defineScenario('long name', {}, async ({ page }) => {
