@@ -32,6 +32,7 @@ export const colors = {
   // `surface` and `surfaceActive` over the background, but the time line shows through them.
   guideCell: 'rgba(222, 222, 255, 0.09)',
   guideCellRunning: 'rgba(225, 225, 255, 0.17)',
+  /** Over a white picture, only `text` has a contrast of 4.5 on it. */
   videoScrim: 'rgba(0, 0, 0, 0.58)',
   watermark: 'rgba(255, 255, 255, 0.1)',
   transparent: 'transparent',

@@ -26,8 +26,8 @@ export function EmptyChannelList({
   const { items, fetchTime, isRefreshing, failure } = useAppSelector(selectChannelList);
 
   if (fetchTime === undefined) {
-    return failure && !isRefreshing ? (
-      <FailureState failure={failure} onRetry={onRefresh} />
+    return failure ? (
+      <FailureState failure={failure} isRetrying={isRefreshing} onRetry={onRefresh} />
     ) : (
       skeleton
     );

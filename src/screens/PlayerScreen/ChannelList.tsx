@@ -120,6 +120,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
-  progress: { marginTop: 6 },
+  progress: { maxWidth: 280, marginTop: 6 },
   indicator: { width: 20 },
 });

@@ -19,8 +19,8 @@ import { usePlayerLayout } from './usePlayerLayout';
 
 export function FullScreenControls(): ReactNode {
   const { t } = useTranslation('player');
-  const { overlayPadding } = usePlayerLayout();
-  const { subject } = usePlayer();
+  const { overlayPadding, isDense } = usePlayerLayout();
+  const { playback, subject } = usePlayer();
   const [isChannelPanelOpen, setIsChannelPanelOpen] = useState(false);
   const { channel, recording, nextEvent } = subject;
 
@@ -31,15 +31,19 @@ export function FullScreenControls(): ReactNode {
     <ControlsOverlay style={overlayPadding}>
       <TopBar />
       <StageContent />
-      <View style={styles.timeline}>
-        <Timeline />
-      </View>
+      {!(isDense && playback.failure) && (
+        <View style={styles.timeline}>
+          <Timeline />
+        </View>
+      )}
       <View style={styles.actions}>
-        <AppText variant="caption" color="textBody" numberOfLines={1} style={styles.details}>
-          {nextEvent
-            ? t('next', { title: formatTitle(nextEvent) })
-            : joinDetails(recording?.episode, recording?.subtitle)}
-        </AppText>
+        {!isDense && (
+          <AppText variant="caption" numberOfLines={1} style={styles.details}>
+            {nextEvent
+              ? t('next', { title: formatTitle(nextEvent) })
+              : joinDetails(recording?.episode, recording?.subtitle)}
+          </AppText>
+        )}
         <PlayerActions variant="plain" />
         {channel && (
           <Button
@@ -57,6 +61,11 @@ export function FullScreenControls(): ReactNode {
 
 const styles = StyleSheet.create({
   timeline: { paddingHorizontal: spacing.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   details: { flex: 1, paddingHorizontal: spacing.md },
 });

@@ -10,7 +10,7 @@ export function Heading({ subject }: { subject: PlayerSubject }): ReactNode {
   const { isPortrait, isTablet } = usePlayerLayout();
   return (
     <View style={styles.heading}>
-      <AppText variant={isTablet ? 'body' : 'caption'} color="textBody" numberOfLines={1}>
+      <AppText variant={isTablet ? 'body' : 'caption'} numberOfLines={1}>
         {subject.origin}
       </AppText>
       <AppText

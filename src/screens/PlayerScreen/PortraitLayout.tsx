@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
+import { useActionButtonStyle } from '@/components/programme/ActionRow';
 import { hasPicture } from '@/store/playback/playbackState';
 import { colors, sizes, spacing } from '@/themes';
 import { formatTitle } from '@/utils/formatters';
@@ -44,6 +45,7 @@ export function PortraitControls(): ReactNode {
 export function PortraitDetails(): ReactNode {
   const { t } = useTranslation('player');
   const insets = useSafeAreaInsets();
+  const actionStyle = useActionButtonStyle();
   const { subject } = usePlayer();
   const { channel, recording, nextEvent } = subject;
   const episodeDetails = joinDetails(recording?.episode, recording?.subtitle);
@@ -65,7 +67,7 @@ export function PortraitDetails(): ReactNode {
           </AppText>
         )}
         <View style={styles.actions}>
-          <PlayerActions style={styles.action} />
+          <PlayerActions style={actionStyle} />
         </View>
         {episodeDetails ? (
           <AppText variant="rowTitle" style={styles.episode}>
@@ -92,6 +94,5 @@ const styles = StyleSheet.create({
   },
   details: { gap: spacing.xs, padding: sizes.gutter },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
-  action: { flexGrow: 1, maxWidth: 360 },
   episode: { marginTop: spacing.lg },
 });

@@ -29,7 +29,7 @@ interface ResumePromptProps {
 export function ResumePrompt({ target, resumeSeconds, onChoose }: ResumePromptProps): ReactNode {
   const { t } = useTranslation('player');
   const navigation = useNavigation();
-  const { overlayPadding, isPortrait, isTablet } = usePlayerLayout();
+  const { overlayPadding, isPortrait, isTablet, isDense } = usePlayerLayout();
   const { title, origin, recording } = usePlayerSubject(target);
   const channel = useAppSelector(state => recording && selectChannel(state, recording.channelUuid));
   const recordedSeconds = useAppSelector(
@@ -43,9 +43,15 @@ export function ResumePrompt({ target, resumeSeconds, onChoose }: ResumePromptPr
         <IconButton icon="x" label={t('closePlayer')} size={24} onPress={navigation.goBack} />
         <ScrollView
           bounces={false}
-          contentContainerStyle={[styles.content, isPortrait ? styles.portrait : styles.landscape]}
+          contentContainerStyle={[
+            styles.content,
+            isPortrait ? styles.portrait : styles.landscape,
+            !isPortrait && !isDense && styles.narrow,
+          ]}
         >
-          {isPortrait && <Artwork programme={recording} channel={channel} style={styles.artwork} />}
+          {isPortrait && !isDense && (
+            <Artwork programme={recording} channel={channel} style={styles.artwork} />
+          )}
           <AppText color="textBody">{origin}</AppText>
           <AppText role="heading" variant={isTablet ? 'display' : 'title'} numberOfLines={3}>
             {title}
@@ -87,9 +93,10 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   portrait: { justifyContent: 'center' },
-  landscape: { maxWidth: 480, justifyContent: 'flex-end' },
+  landscape: { justifyContent: 'flex-end' },
+  narrow: { maxWidth: 480 },
   artwork: { marginBottom: spacing.lg },
-  progress: { marginVertical: spacing.md, backgroundColor: colors.outline },
+  progress: { marginVertical: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 });

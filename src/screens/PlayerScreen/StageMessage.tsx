@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
-import { sizes, spacing } from '@/themes';
+import { colors, sizes, spacing } from '@/themes';
 
 import { usePlayerLayout } from './usePlayerLayout';
 
@@ -17,15 +17,16 @@ interface StageMessageProps {
 }
 
 export function StageMessage({ icon, title, message, actions }: StageMessageProps): ReactNode {
-  const { isTablet } = usePlayerLayout();
+  const { isTablet, isDense } = usePlayerLayout();
+  const textStyle = [styles.text, !isDense && styles.narrow];
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>
-      <Icon name={icon} size={isTablet ? 44 : 28} />
-      <AppText role="alert" variant={isTablet ? 'title' : 'heading'} style={styles.text}>
+      {!isDense && <Icon name={icon} size={isTablet ? 44 : 28} />}
+      <AppText role="alert" variant={isTablet ? 'title' : 'heading'} style={textStyle}>
         {title}
       </AppText>
       {message ? (
-        <AppText color="textBody" style={styles.text}>
+        <AppText color="textBody" style={textStyle}>
           {message}
         </AppText>
       ) : null}
@@ -35,7 +36,7 @@ export function StageMessage({ icon, title, message, actions }: StageMessageProp
             key={action.title}
             variant={index === 0 ? 'primary' : 'secondary'}
             isSmall={!isTablet}
-            style={styles.action}
+            style={[styles.action, index > 0 && styles.secondaryAction]}
             {...action}
           />
         ))}
@@ -52,7 +53,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: sizes.gutter,
   },
-  text: { maxWidth: 480, textAlign: 'center' },
+  text: { textAlign: 'center' },
+  narrow: { maxWidth: 480 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -61,4 +63,5 @@ const styles = StyleSheet.create({
     marginTop: spacing.sm,
   },
   action: { minWidth: 104 },
+  secondaryAction: { backgroundColor: colors.scrim },
 });

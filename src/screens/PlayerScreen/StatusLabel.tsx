@@ -8,6 +8,7 @@ import { isLiveTarget, type PlaybackState } from '@/store/playback/playbackState
 import { colors, sizes, spacing } from '@/themes';
 
 import { usePlayer } from './PlayerContext';
+import { MAX_OVERLAY_FONT_SCALE } from './usePlayerLayout';
 
 type StatusKey =
   'tuning' | 'loading' | 'buffering' | 'reconnecting' | 'awaitingData' | 'pausedLive';
@@ -54,7 +55,7 @@ function Label({ statusKey }: { statusKey: StatusKey }): ReactNode {
   return (
     <View aria-live="polite" style={styles.label}>
       {statusKey !== 'pausedLive' && <ActivityIndicator size="small" color={colors.text} />}
-      <AppText variant="label" style={styles.text}>
+      <AppText variant="label" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE} style={styles.text}>
         {t(`status.${statusKey}`)}
       </AppText>
     </View>

@@ -69,7 +69,7 @@ function SeekBar(): ReactNode {
         thumbSize={16}
         thumbTintColor={colors.inverse}
         minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.outline}
+        maximumTrackTintColor={colors.track}
         onSlidingStart={startDrag}
         onValueChange={seconds =>
           setDrag(current => current && { ...current, positionSeconds: seconds })
@@ -92,6 +92,6 @@ function TimeText({ text }: { text: string }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { minHeight: 32, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  progress: { flex: 1, backgroundColor: colors.outline },
+  progress: { flex: 1 },
   slider: { flex: 1, height: sizes.touchTarget },
 });

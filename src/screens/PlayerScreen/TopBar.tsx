@@ -19,7 +19,7 @@ import { colors, sizes, spacing } from '@/themes';
 
 import { Heading } from './Heading';
 import { usePlayer } from './PlayerContext';
-import { usePlayerLayout } from './usePlayerLayout';
+import { MAX_OVERLAY_FONT_SCALE, usePlayerLayout } from './usePlayerLayout';
 
 export function TopBar(): ReactNode {
   const { t } = useTranslation('player');
@@ -74,7 +74,7 @@ function EngineSwitch(): ReactNode {
 
   return (
     <Touchable label={t('engine.switch')} onPress={switchEngine} style={styles.engineSwitch}>
-      <AppText variant="caption" color="textBody">
+      <AppText variant="caption" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
         {t('engine.switch')}
       </AppText>
     </Touchable>
