@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { addDays, getUnixTime } from 'date-fns';
 
 import { createDemoData } from './createDemoData';

@@ -1,5 +1,3 @@
-import { afterEach, beforeEach, describe, expect, it } from '@jest/globals';
-
 import { startStandInServer, type StandInServer } from '@test/standInServer';
 
 import { startCorsProxy, type CorsProxy } from './startCorsProxy';

@@ -1,4 +1,4 @@
-import { buildEvent, buildRecording } from '@test/support/recordingModels';
+import { buildEvent, buildRecording } from '@test/support/modelBuilders';
 
 import { findFreeAiring, findOverlaps } from './recordingOverlap';
 

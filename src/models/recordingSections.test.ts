@@ -1,4 +1,4 @@
-import { buildRecording } from '@test/support/recordingModels';
+import { buildRecording } from '@test/support/modelBuilders';
 
 import { groupByDay, groupBySeries, splitIntoSegments } from './recordingSections';
 

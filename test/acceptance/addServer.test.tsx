@@ -3,9 +3,9 @@ import { createServer } from 'node:http';
 
 import { TEST_LOGINS, WRONG_PASSWORD } from '@dev/credentials';
 import { createChannel } from '@test/standInServer';
-import { addCleanup } from '@test/support/cleanup';
+import { addCleanup } from '@test/support/addCleanup';
 import { launchApp, press, renderApp, typeText } from '@test/support/renderApp';
-import { fillFirstServer, openServers } from '@test/support/serverForm';
+import { fillFirstServer, openServers } from '@test/support/serverSteps';
 import { startTestServer } from '@test/support/startTestServer';
 import { screen } from '@testing-library/react-native';
 

@@ -1,5 +1,5 @@
 import { createFakeCastService } from '@dev/fakeCastService';
-import { CHANNELS, playChannel, waitForStream } from '@test/support/player';
+import { CHANNELS, playChannel, waitForStream } from '@test/support/playerSteps';
 import { press } from '@test/support/renderApp';
 import { act, screen } from '@testing-library/react-native';
 

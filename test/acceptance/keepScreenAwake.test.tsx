@@ -1,4 +1,4 @@
-import { playChannel, pressControl } from '@test/support/player';
+import { playChannel, pressControl } from '@test/support/playerSteps';
 
 let mockIsScreenKeptAwake = false;
 

@@ -2,7 +2,7 @@ import { WRONG_PASSWORD } from '@dev/credentials';
 import { createChannel, createEvent, createRecording, getNowSeconds } from '@test/standInServer';
 import { createTestDevice, saveActiveServer } from '@test/support/createTestDevice';
 import { openPlaySheet } from '@test/support/openPlaySheet';
-import { playChannel, pressControl } from '@test/support/player';
+import { playChannel, pressControl } from '@test/support/playerSteps';
 import {
   changeAppState,
   launchApp,
@@ -11,7 +11,7 @@ import {
   renderApp,
   typeText,
 } from '@test/support/renderApp';
-import { fillServerForm, openServers } from '@test/support/serverForm';
+import { fillServerForm, openServers } from '@test/support/serverSteps';
 import { startTestServer } from '@test/support/startTestServer';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 

@@ -1,4 +1,4 @@
-import { renderPlayerApp } from '@test/support/player';
+import { renderPlayerApp } from '@test/support/playerSteps';
 import { press, openTab, renderApp, resizeWindow, TABLET_WINDOW } from '@test/support/renderApp';
 import { startTestServer } from '@test/support/startTestServer';
 import { act, fireEvent, screen } from '@testing-library/react-native';

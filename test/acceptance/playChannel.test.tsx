@@ -7,7 +7,7 @@ import {
   pressControl,
   renderPlayerApp,
   waitForStream,
-} from '@test/support/player';
+} from '@test/support/playerSteps';
 import { changeAppState, press, resizeWindow } from '@test/support/renderApp';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';

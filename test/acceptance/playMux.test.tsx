@@ -7,7 +7,7 @@ import {
   TABLET_WINDOW,
   typeText,
 } from '@test/support/renderApp';
-import { renderMuxes } from '@test/support/statusScreens';
+import { renderMuxes } from '@test/support/statusSteps';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const SEARCH_LABEL = 'Search muxes';

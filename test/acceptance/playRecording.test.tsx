@@ -1,6 +1,11 @@
 import { TEST_LOGINS } from '@dev/credentials';
 import { createNodeHttp } from '@test/support/createNodeHttp';
-import { emitVideoEvents, openRecording, pressControl, waitForStream } from '@test/support/player';
+import {
+  emitVideoEvents,
+  openRecording,
+  pressControl,
+  waitForStream,
+} from '@test/support/playerSteps';
 import { changeAppState, press } from '@test/support/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';

@@ -1,7 +1,7 @@
 import { createChannel } from '@test/standInServer';
 import { openPlaySheet } from '@test/support/openPlaySheet';
 import { openTab, press, renderApp, typeText } from '@test/support/renderApp';
-import { openServers } from '@test/support/serverForm';
+import { openServers } from '@test/support/serverSteps';
 import { startTestServer } from '@test/support/startTestServer';
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';

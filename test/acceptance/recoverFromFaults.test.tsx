@@ -1,7 +1,7 @@
 import { createChannel } from '@test/standInServer';
 import { createTestDevice, saveActiveServer } from '@test/support/createTestDevice';
 import { launchApp, press, pullToRefresh, renderApp, TABLET_WINDOW } from '@test/support/renderApp';
-import { openServers } from '@test/support/serverForm';
+import { openServers } from '@test/support/serverSteps';
 import { startTestServer } from '@test/support/startTestServer';
 import { screen, waitFor } from '@testing-library/react-native';
 

@@ -1,5 +1,5 @@
 import { press, renderApp } from '@test/support/renderApp';
-import { fillFirstServer } from '@test/support/serverForm';
+import { fillFirstServer } from '@test/support/serverSteps';
 import { startTestServer } from '@test/support/startTestServer';
 import { screen } from '@testing-library/react-native';
 

@@ -1,7 +1,7 @@
 import { TEST_LOGINS } from '@dev/credentials';
 import { createInput, createSubscription, type StandInServer } from '@test/standInServer';
 import { openTab, press, pullToRefresh } from '@test/support/renderApp';
-import { renderStatus, waitForLogPoll } from '@test/support/statusScreens';
+import { renderStatus, waitForLogPoll } from '@test/support/statusSteps';
 import { screen, waitFor } from '@testing-library/react-native';
 
 const DISK_SPACE = { freeBytes: 1.7e12, totalBytes: 4e12 };

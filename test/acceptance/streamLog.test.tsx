@@ -1,7 +1,7 @@
 import { TEST_LOGINS } from '@dev/credentials';
 import type { StandInOptions, StandInServer } from '@test/standInServer';
 import { changeAppState, openTab, press, TABLET_WINDOW, typeText } from '@test/support/renderApp';
-import { listOpenLogPolls, renderStatus, waitForLogPoll } from '@test/support/statusScreens';
+import { listOpenLogPolls, renderStatus, waitForLogPoll } from '@test/support/statusSteps';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { selectLogLines } from '@/store/log/selectors';

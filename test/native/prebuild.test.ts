@@ -2,8 +2,6 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { afterAll, beforeAll, describe, expect, it } from '@jest/globals';
-
 import { REPOSITORY_DIRECTORY, runExpo } from './runExpo';
 
 const PREBUILD_TIMEOUT_MS = 300_000;

@@ -6,7 +6,7 @@ import { App } from '@/App';
 import type { AppServices } from '@/services/AppServices';
 import { type AppRuntime, startRuntime } from '@/store';
 
-import { addCleanup } from './cleanup';
+import { addCleanup } from './addCleanup';
 import {
   createTestDevice,
   saveActiveServer,

@@ -1,4 +1,4 @@
-import { addCleanup } from './cleanup';
+import { addCleanup } from './addCleanup';
 
 /** Moves `Date.now` to `time` until the end of the test. The clock and all timers keep running. */
 export function setClock(time: Date): void {

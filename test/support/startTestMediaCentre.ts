@@ -6,7 +6,7 @@ import {
   startFakeMediaCentre,
 } from '@test/fakeMediaCentre';
 
-import { addCleanup } from './cleanup';
+import { addCleanup } from './addCleanup';
 import type { TestDevice } from './createTestDevice';
 
 /** Starts a fake media centre that stops after the current test. */

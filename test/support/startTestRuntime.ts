@@ -1,7 +1,7 @@
 import { type AppRuntime, startRuntime } from '@/store';
 import type { RootState } from '@/store/rootReducer';
 
-import { addCleanup } from './cleanup';
+import { addCleanup } from './addCleanup';
 import type { TestDevice } from './createTestDevice';
 
 /** Starts the store and sagas without a user interface. They stop after the current test. */

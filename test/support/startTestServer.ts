@@ -1,6 +1,6 @@
 import { type StandInOptions, type StandInServer, startStandInServer } from '@test/standInServer';
 
-import { addCleanup } from './cleanup';
+import { addCleanup } from './addCleanup';
 
 /** Starts a stand-in that stops after the current test. */
 export async function startTestServer(options: StandInOptions = {}): Promise<StandInServer> {

@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
 import { generateData, type StandInServer } from '@test/standInServer';
-import { waitUntil } from '@test/contract/support/waitUntil';
+import { waitUntil } from '@test/support/waitUntil';
 import { createTestDevice, saveActiveServer } from '@test/support/createTestDevice';
 import { setClock } from '@test/support/setClock';
 import { startTestRuntime, waitForState } from '@test/support/startTestRuntime';

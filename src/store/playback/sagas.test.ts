@@ -1,5 +1,5 @@
 import { createRecording } from '@test/standInServer';
-import { addCleanup } from '@test/support/cleanup';
+import { addCleanup } from '@test/support/addCleanup';
 import { createTestDevice, saveActiveServer } from '@test/support/createTestDevice';
 import { startTestServer } from '@test/support/startTestServer';
 

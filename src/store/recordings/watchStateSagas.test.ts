@@ -1,4 +1,4 @@
-import { waitUntil } from '@test/contract/support/waitUntil';
+import { waitUntil } from '@test/support/waitUntil';
 import { createRecording, type StandInOptions } from '@test/standInServer';
 import { startRecordingRuntime, waitForRecordings } from '@test/support/startRecordingRuntime';
 import { startTestRuntime, waitForState } from '@test/support/startTestRuntime';

@@ -1,6 +1,6 @@
-import { waitUntil } from '@test/contract/support/waitUntil';
+import { waitUntil } from '@test/support/waitUntil';
 import { createChannel, createEvent } from '@test/standInServer';
-import { addCleanup } from '@test/support/cleanup';
+import { addCleanup } from '@test/support/addCleanup';
 import { createTestDevice, saveActiveServer } from '@test/support/createTestDevice';
 import { startTestServer } from '@test/support/startTestServer';
 

@@ -16,7 +16,7 @@ import {
 import { startAndConnect } from '../support/connections';
 import { createContractData } from '../support/contractData';
 import { buildRangeFromNow } from '../support/describeContract';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil } from '@test/support/waitUntil';
 
 interface Scenario extends TvServerClient {
   server: StandInServer;

@@ -12,7 +12,7 @@ import {
 
 import { startAndConnect, SUPPORTED_VERSIONS } from '../support/connections';
 import { buildRangeFromNow } from '../support/describeContract';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil } from '@test/support/waitUntil';
 
 const channel = createChannel();
 

@@ -4,7 +4,7 @@ import type { ManualRecording } from '@/services/tvheadend/TvServerClient';
 
 import { requestStatus } from './connections';
 import { buildRangeFromNow, getTitledEvents, type ContractContext } from './describeContract';
-import { waitUntil } from './waitUntil';
+import { waitUntil } from '@test/support/waitUntil';
 
 /** A running event has to last at least this much longer than the test. */
 const MIN_REMAINING_SECONDS = 120;

@@ -5,7 +5,7 @@ import { createTvServerConnector } from '@/services/tvheadend';
 import type { TvServerClient } from '@/services/tvheadend/TvServerClient';
 import { TEST_LOGINS } from '@dev/credentials';
 import type { StandInOptions, StandInServer, StandInVersion } from '@test/standInServer';
-import { addCleanup } from '@test/support/cleanup';
+import { addCleanup } from '@test/support/addCleanup';
 import { startTestServer } from '@test/support/startTestServer';
 
 export const API_VERSIONS: StandInVersion[] = ['4.0', '4.2', '4.3'];
