@@ -20,7 +20,13 @@ export function DetailHeader({ title, children }: PropsWithChildren<{ title: str
       ) : (
         <View style={styles.gutter} />
       )}
-      <AppText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.6}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {children}

@@ -28,7 +28,7 @@ export function EventOverline({ event, channel }: EventOverlineProps): ReactNode
     phase === 'running' ? formatDuration(event.stop - selectNowSeconds(state)) : undefined,
   );
   const times = duration
-    ? joinDetails(...[formatTimeRange(event), t('timeLeft', { duration })].map(preventLineBreaks))
+    ? joinDetails(formatTimeRange(event), preventLineBreaks(t('timeLeft', { duration })))
     : `${formatDayAndTime(event.start)} – ${formatTime(event.stop)}`;
   return (
     <ProgrammeOverline details={joinDetails(channel?.name, times)}>
