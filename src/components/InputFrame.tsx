@@ -13,7 +13,7 @@ export interface InputFrameProps extends TextInputProps {
   trailing?: ReactNode;
 }
 
-/** The filled box that TextField and SearchField share. */
+/** The filled box that FormField and SearchField share. */
 export function InputFrame({
   label,
   hasError = false,

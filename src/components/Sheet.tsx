@@ -39,7 +39,7 @@ export function Sheet({
   const [offset] = useState(() => new Animated.Value(ENTER_DISTANCE));
 
   useEffect(() => {
-    const animation = animateToRest(offset, isMotionReduced);
+    const animation = animateToOpenPosition(offset, isMotionReduced);
     return () => animation.stop();
   }, [offset, isMotionReduced]);
 
@@ -47,7 +47,7 @@ export function Sheet({
     onStartShouldSetPanResponder: () => true,
     onPanResponderMove: (_event, { dy }) => offset.setValue(Math.max(dy, 0)),
     onPanResponderRelease: (_event, { dy }) =>
-      dy > DISMISS_DRAG_DISTANCE ? onClose() : animateToRest(offset, isMotionReduced),
+      dy > DISMISS_DRAG_DISTANCE ? onClose() : animateToOpenPosition(offset, isMotionReduced),
   });
 
   return (
@@ -104,7 +104,7 @@ function DoubleTapGuard(): ReactNode {
   return isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
-function animateToRest(
+function animateToOpenPosition(
   offset: Animated.Value,
   isMotionReduced: boolean,
 ): Animated.CompositeAnimation {

@@ -1,4 +1,4 @@
-/** The server takes up to 20 s to give up on a source that is down. */
+/** The server takes up to 20 s to report a source that is unavailable. */
 export const STARTUP_TIMEOUT_MS = 25_000;
 
 export const BUFFERING_TIMEOUT_MS = 15_000;
@@ -12,11 +12,11 @@ export const STABLE_PLAYBACK_MS = 10_000;
 /** An open recording counts towards the user's connection limit on the server. */
 export const PAUSE_RELEASE_MS = 90_000;
 
-/** Channels that the user passes more quickly than this are not tuned. */
-export const ZAP_DELAY_MS = 350;
+/** A channel is not tuned when the next channel change follows within this time. */
+export const CHANNEL_CHANGE_DEBOUNCE_MS = 350;
 
 /** The time that the server gets to extend a running recording before it is reopened. */
-export const GROWING_RECORDING_DELAY_MS = 5_000;
+export const RUNNING_RECORDING_REOPEN_DELAY_MS = 5_000;
 
 /** A Digest nonce expires 120 s after its last use. */
 export const HEADER_LIFETIME_MS = 110_000;

@@ -23,22 +23,20 @@ export function FormScreen({
   children,
 }: PropsWithChildren<FormScreenProps>): ReactNode {
   const { isShort, isCompact, hasLargeText } = useBreakpoint();
-  const isFooterPinned = isCompact && !isShort && !hasLargeText;
+  const isFooterFixed = isCompact && !isShort && !hasLargeText;
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = bottom + spacing.lg;
   const scrollRef = useRef<ScrollView>(null);
 
   // Below the fields, a new result can be outside the window.
   function revealResult(): void {
-    if (!isFooterPinned) {
+    if (!isFooterFixed) {
       scrollRef.current?.scrollToEnd({ animated: false });
     }
   }
 
   const footerView = (
-    <View
-      style={[styles.column, styles.footer, isFooterPinned && styles.pinned, { paddingBottom }]}
-    >
+    <View style={[styles.column, styles.footer, isFooterFixed && styles.fixed, { paddingBottom }]}>
       {result ? <View onLayout={revealResult}>{result}</View> : null}
       {buttons}
     </View>
@@ -57,9 +55,9 @@ export function FormScreen({
         </View>
         <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
           <View style={[styles.column, styles.fields]}>{children}</View>
-          {!isFooterPinned && footerView}
+          {!isFooterFixed && footerView}
         </ScrollView>
-        {isFooterPinned && footerView}
+        {isFooterFixed && footerView}
       </Screen>
     </KeyboardAvoidingView>
   );
@@ -69,6 +67,6 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   column: { width: '100%', maxWidth: sizes.formWidth, alignSelf: 'center' },
   fields: { gap: spacing.lg, paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm },
-  pinned: { borderTopWidth: 1, borderTopColor: colors.divider },
+  fixed: { borderTopWidth: 1, borderTopColor: colors.divider },
   footer: { gap: spacing.md, paddingHorizontal: sizes.gutter, paddingTop: spacing.md },
 });

@@ -21,7 +21,7 @@ export interface RecordingDuration {
   durationSeconds: number;
 }
 
-/** What the app remembers about the use of one server. Lists are ordered newest first. */
+/** The choices and history stored for one server. Lists are ordered newest first. */
 export interface ServerPreferences {
   favouriteChannelUuids: string[];
   recentChannelUuids: string[];

@@ -19,5 +19,4 @@ export interface NamedStream {
 export interface StreamProfile {
   uuid: string;
   name: string;
-  /** The factory default. The server does not tell when an administrator has chosen another. */
 }

@@ -64,7 +64,7 @@ export const sizes = {
   radius: 2,
   sheetRadius: 12,
   formWidth: 560,
-  /** The widest that a single column of text and rows grows. */
+  /** The maximum width of a single column of text and rows. */
   contentWidth: 760,
 } as const;
 

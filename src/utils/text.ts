@@ -2,7 +2,7 @@ const NON_ASCII_PATTERN = /[^\x00-\x7f]/;
 
 const collator = new Intl.Collator();
 
-/** Use it in place of `localeCompare`, for which Hermes creates a collator on every call. */
+/** Use it instead of `localeCompare`, for which Hermes creates a collator on every call. */
 export function compareTexts(first: string, second: string): number {
   return collator.compare(first, second);
 }

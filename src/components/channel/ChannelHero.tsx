@@ -76,9 +76,9 @@ export function ChannelHero({ channel, isPane }: ChannelHeroProps): ReactNode {
             onPress={() =>
               navigation.navigate('PlaySheet', { target: { kind: 'channel', uuid: channel.uuid } })
             }
-            style={isCompact ? styles.growing : styles.watchButton}
+            style={isCompact ? styles.flexGrow : styles.watchButton}
           />
-          <RecordNowButton channel={channel} style={isCompact && styles.growing} />
+          <RecordNowButton channel={channel} style={isCompact && styles.flexGrow} />
           {isPane && <FavouriteButton channelUuid={channel.uuid} variant="outlined" />}
         </View>
       </View>
@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
   filling: { flex: 1 },
   summary: { minHeight: sizes.touchTarget, gap: 6 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  growing: { flexGrow: 1 },
+  flexGrow: { flexGrow: 1 },
   watchButton: { minWidth: 128 },
 });

@@ -61,7 +61,7 @@ export function LogList({ filterText, emptyState }: LogListProps): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[listPadding, filterText === '' && styles.growing]}
+        contentContainerStyle={[listPadding, filterText === '' && styles.flexGrow]}
       />
       {newLineCount > 0 && (
         <Button
@@ -87,6 +87,6 @@ function renderLine({ item }: ListRenderItemInfo<LogLine>): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  growing: { flexGrow: 1 },
+  flexGrow: { flexGrow: 1 },
   newLinesButton: { position: 'absolute', top: spacing.xs, alignSelf: 'center' },
 });

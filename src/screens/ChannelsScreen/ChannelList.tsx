@@ -106,7 +106,7 @@ export function ChannelList({
         refreshControl={refreshControl}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[listPadding, !isSearching && styles.growing]}
+        contentContainerStyle={[listPadding, !isSearching && styles.flexGrow]}
       />
     </>
   );
@@ -118,6 +118,6 @@ export function useColumnCount(): number {
 }
 
 const styles = StyleSheet.create({
-  growing: { flexGrow: 1 },
+  flexGrow: { flexGrow: 1 },
   header: { gap: spacing.xs, paddingBottom: spacing.xs },
 });

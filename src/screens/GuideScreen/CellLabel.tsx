@@ -6,33 +6,33 @@ import { useGrid } from './GridContext';
 
 export const LABEL_PADDING = 10;
 
-/** A narrower cell shows no text. A pinned label scrolls away when less than this is left. */
+/** A narrower cell shows no text. A sticky label scrolls away when less than this is left. */
 export const MIN_LABEL_WIDTH = 48;
 
 interface CellLabelProps extends CellFrame {
   /** Only a cell near the left edge needs an animated node, which is updated on every frame. */
-  isPinned: boolean;
+  isSticky: boolean;
 }
 
 /** Keeps the text of a cell at the visible left edge. */
 export function CellLabel({
   left,
   width,
-  isPinned,
+  isSticky,
   children,
 }: PropsWithChildren<CellLabelProps>): ReactNode {
   const { scrollX, visibleWidth } = useGrid();
   const maxShift = width - MIN_LABEL_WIDTH;
   const translateX = useMemo(
     () =>
-      isPinned && maxShift > 0
+      isSticky && maxShift > 0
         ? scrollX.interpolate({
             inputRange: [left, left + maxShift],
             outputRange: [0, maxShift],
             extrapolate: 'clamp',
           })
         : undefined,
-    [scrollX, isPinned, left, maxShift],
+    [scrollX, isSticky, left, maxShift],
   );
 
   if (width < MIN_LABEL_WIDTH) {

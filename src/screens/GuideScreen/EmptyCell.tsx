@@ -38,7 +38,7 @@ export const EmptyCell = memo(function EmptyCell({
     reason !== 'loading' && !isPast && width >= MIN_MESSAGE_SECONDS * pointsPerSecond;
   return (
     <View style={[cellStyles.cell, { left, width }, !isLoading && styles.outlined]}>
-      <CellLabel left={left} width={width} isPinned={!isPast}>
+      <CellLabel left={left} width={width} isSticky={!isPast}>
         {isLoading && <SkeletonLines />}
         {hasMessage && (
           <AppText variant="caption" color="textMuted" numberOfLines={2} style={styles.message}>

@@ -28,7 +28,7 @@ const MIN_TIME_RANGE_SECONDS = 25 * SECONDS_PER_MINUTE;
 interface EventCellProps extends CellFrame {
   event: EpgEvent;
   channelName: string;
-  isPinned: boolean;
+  isSticky: boolean;
   isSelected: boolean;
   hitSlopLeft: number;
   hitSlopRight: number;
@@ -39,7 +39,7 @@ export const EventCell = memo(function EventCell({
   channelName,
   left,
   width,
-  isPinned,
+  isSticky,
   isSelected,
   hitSlopLeft,
   hitSlopRight,
@@ -84,7 +84,7 @@ export const EventCell = memo(function EventCell({
         hitSlopLeft + hitSlopRight > 0 && styles.raised,
       ]}
     >
-      <CellLabel left={left} width={width} isPinned={isPinned}>
+      <CellLabel left={left} width={width} isSticky={isSticky}>
         <View style={[lineStyle, styles.titleRow]}>
           <RecordingIndicator status={recordingStatus} />
           <AppText

@@ -15,8 +15,8 @@ import { GuideRow } from './GuideRow';
 import { TimeRuler } from './TimeRuler';
 import type { GuideScroll } from './useGuideScroll';
 
-/** How far the native scroll can run ahead of the last render before a title is left unpinned. */
-const PIN_MARGIN_SECONDS = 1.5 * SECONDS_PER_HOUR;
+/** How far the native scroll can run ahead of the last render before a title fails to be sticky. */
+const STICKY_MARGIN_SECONDS = 1.5 * SECONDS_PER_HOUR;
 
 /** Any value up to 16 reports every frame. */
 const SCROLL_THROTTLE_MS = 1;
@@ -104,7 +104,7 @@ export function GuideGrid({
                 rowIndex={firstRowIndex + index}
                 start={start}
                 stop={stop}
-                pinLimit={viewport.start + PIN_MARGIN_SECONDS}
+                stickyLimit={viewport.start + STICKY_MARGIN_SECONDS}
                 canLoad={canLoad}
                 selectedEventId={
                   selectedEvent?.channelUuid === channel.uuid ? selectedEvent.eventId : undefined

@@ -17,8 +17,8 @@ import { useGrid } from './GridContext';
 interface GuideRowProps extends TimeRange {
   channel: Channel;
   rowIndex: number;
-  /** Cells that start before this time pin their titles. */
-  pinLimit: number;
+  /** Cells that start before this time have sticky titles. */
+  stickyLimit: number;
   canLoad: boolean;
   selectedEventId?: number;
 }
@@ -28,7 +28,7 @@ export const GuideRow = memo(function GuideRow({
   rowIndex,
   start,
   stop,
-  pinLimit,
+  stickyLimit,
   canLoad,
   selectedEventId,
 }: GuideRowProps): ReactNode {
@@ -50,7 +50,7 @@ export const GuideRow = memo(function GuideRow({
           {...frame}
           event={span.event}
           channelName={channel.name}
-          isPinned={span.start < pinLimit}
+          isSticky={span.start < stickyLimit}
           isSelected={span.event.eventId === selectedEventId}
           hitSlopLeft={getHitSlop(frame.width, spans[index - 1])}
           hitSlopRight={getHitSlop(frame.width, spans[index + 1])}

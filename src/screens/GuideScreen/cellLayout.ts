@@ -31,8 +31,8 @@ export function layOutCells(guide: ChannelGuide, range: TimeRange): CellSpan[] {
 }
 
 /**
- * An event gives way to the next one, and continues after it if it lasts longer. Events with the
- * same start share their time equally.
+ * A span ends where the next event starts, and resumes after that event if its own event lasts
+ * longer. Events with the same start divide their range equally.
  */
 function layOutEvents(sortedEvents: EpgEvent[]): EventSpan[] {
   const eventsByStart = new Map<number, EpgEvent[]>();

@@ -7,7 +7,7 @@ import { SLOT_SECONDS } from './timeline';
 /** The space between cells and between rows. */
 export const CELL_SPACING = 2;
 
-/** Widths grow at half the rate of the text, so that a phone still shows about an hour. */
+/** Widths scale at half the rate of the text, so that a phone still shows about an hour. */
 export const MAX_WIDTH_SCALE = 1.5;
 
 const OVERSCAN_ROW_COUNT = 5;

@@ -44,7 +44,7 @@ export function GuideScreen(): ReactNode {
   );
 
   const hasChannels = channels.length > 0;
-  // The preview takes the place of the header, and a short window needs the height for rows.
+  // The preview replaces the header, and a short window needs the height for rows.
   const hasHeader = !(hasChannels || isLoading) || !(isWide || isShort);
   return (
     <Screen>

@@ -60,7 +60,7 @@ export function MuxList({
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[listPadding, !isSearching && styles.growing]}
+      contentContainerStyle={[listPadding, !isSearching && styles.flexGrow]}
     />
   );
 }
@@ -70,5 +70,5 @@ function getItemKey(item: MuxListItem): string {
 }
 
 const styles = StyleSheet.create({
-  growing: { flexGrow: 1 },
+  flexGrow: { flexGrow: 1 },
 });

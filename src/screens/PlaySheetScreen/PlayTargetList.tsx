@@ -26,14 +26,14 @@ export function PlayTargetList({ stream, onClose }: PlayTargetListProps): ReactN
   const canShare = useAppSelector(state => selectCanShare(state, stream.target.kind));
   const rowProps = { stream, disabled: isOffline };
 
-  function rememberChannel(): void {
+  function saveRecentChannel(): void {
     if (stream.target.kind === 'channel') {
       dispatch(channelWatched(stream.target.uuid));
     }
   }
 
   function finishHandOff(): void {
-    rememberChannel();
+    saveRecentChannel();
     onClose();
   }
 
@@ -51,7 +51,7 @@ export function PlayTargetList({ stream, onClose }: PlayTargetListProps): ReactN
         />
       ))}
       {/* The sheet stays open, because it shows the cast session and its Stop button. */}
-      <CastRows onSent={rememberChannel} {...rowProps} />
+      <CastRows onSent={saveRecentChannel} {...rowProps} />
       {canShare && <ShareRow onSent={onClose} {...rowProps} />}
     </>
   );

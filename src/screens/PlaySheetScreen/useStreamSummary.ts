@@ -23,7 +23,7 @@ import { joinDetails } from '@/utils/text';
 export interface StreamSummary {
   heading: string;
   caption: string;
-  /** For another app or device. A channel's title is its name, which outlasts the programme. */
+  /** For another app or device. A channel's title is its name, which a new programme does not change. */
   streamTitle: string;
   /** Absent for a mux. */
   artwork?: Pick<ArtworkProps, 'programme' | 'channel'>;

@@ -23,7 +23,7 @@ export function ControlsOverlay({
   const { playback, visibility } = usePlayer();
   const isMotionReduced = useReduceMotion();
   const [opacity] = useState(() => new Animated.Value(1));
-  const { isVisible, show, hide, pin } = visibility;
+  const { isVisible, show, hide, showIndefinitely } = visibility;
 
   useEffect(() => {
     const animation = Animated.timing(opacity, {
@@ -48,8 +48,8 @@ export function ControlsOverlay({
           role="button"
           aria-label={t(isVisible ? 'hideControls' : 'showControls')}
           accessibilityActions={SCREEN_READER_ACTIONS}
-          onAccessibilityAction={isVisible ? hide : pin}
-          onAccessibilityTap={isVisible ? hide : pin}
+          onAccessibilityAction={isVisible ? hide : showIndefinitely}
+          onAccessibilityTap={isVisible ? hide : showIndefinitely}
           onPress={isVisible ? hide : show}
           style={StyleSheet.absoluteFill}
         />

@@ -25,7 +25,7 @@ export function StatusLabel(): ReactNode {
 function getStatusKey({ status, target, reconnectCount }: PlaybackState): StatusKey | undefined {
   switch (status) {
     case 'opening':
-    case 'zapping':
+    case 'changingChannel':
     case 'interrupted':
       if (reconnectCount > 0) {
         return 'reconnecting';

@@ -45,7 +45,7 @@ function SeekBar(): ReactNode {
   const positionSeconds = drag?.positionSeconds ?? playback.positionSeconds;
 
   function startDrag(startSeconds: number): void {
-    visibility.pin();
+    visibility.showIndefinitely();
     setDrag({ startSeconds, positionSeconds: startSeconds });
   }
 

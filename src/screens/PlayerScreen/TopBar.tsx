@@ -87,7 +87,7 @@ function CastButton(): ReactNode {
   const { playback, subject } = usePlayer();
   const receiverName = useAppSelector(selectCastReceiver)?.name;
   const castStatus = useAppSelector(selectCastStatus);
-  // A channel's name outlasts its programme.
+  // The channel name stays valid when the programme changes.
   const title = subject.channel?.name ?? subject.title;
   if (receiverName === undefined || castStatus === 'playing') {
     return null;

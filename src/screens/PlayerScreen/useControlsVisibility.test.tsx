@@ -29,10 +29,10 @@ it('restarts the delay on each use of the controls', () => {
   expect(result.current.isVisible).toBe(true);
 });
 
-it('keeps pinned controls visible', () => {
+it('keeps the controls visible after showIndefinitely', () => {
   const { result } = renderHook(() => useControlsVisibility(true));
 
-  act(() => result.current.pin());
+  act(() => result.current.showIndefinitely());
   advanceTime(10);
 
   expect(result.current.isVisible).toBe(true);

@@ -7,13 +7,13 @@ export interface ControlsVisibility {
   /** Shows the controls and restarts the delay after which they hide. */
   show(): void;
   /** Shows the controls until the next `show` or `hide`. */
-  pin(): void;
+  showIndefinitely(): void;
   hide(): void;
 }
 
 export function useControlsVisibility(canHide: boolean): ControlsVisibility {
   // An object, so that a repeated `show` is a change of state and restarts the timer.
-  const [request, setRequest] = useState<{ mode: 'timed' | 'pinned' | 'hidden' }>({
+  const [request, setRequest] = useState<{ mode: 'timed' | 'indefinite' | 'hidden' }>({
     mode: 'timed',
   });
 
@@ -28,7 +28,7 @@ export function useControlsVisibility(canHide: boolean): ControlsVisibility {
   return {
     isVisible: !canHide || request.mode !== 'hidden',
     show: () => setRequest({ mode: 'timed' }),
-    pin: () => setRequest({ mode: 'pinned' }),
+    showIndefinitely: () => setRequest({ mode: 'indefinite' }),
     hide: () => setRequest({ mode: 'hidden' }),
   };
 }

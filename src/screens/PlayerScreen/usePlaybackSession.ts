@@ -22,14 +22,14 @@ export function usePlaybackSession(target: StreamTarget, startSeconds: number): 
       platform: Platform.OS,
       fileExtension: recording?.fileExtension,
       setting: selectSettings(state).videoEngine,
-      rememberedEngineId: selectPreferences(state).videoEngine,
+      fallbackEngineId: selectPreferences(state).videoEngine,
     });
-    const isGrowing = recording?.status === 'recording';
+    const isStillRecording = recording?.status === 'recording';
     store.dispatch(
       playbackActions.playbackStarted({
         target,
         engineId,
-        isGrowing,
+        isStillRecording,
         positionSeconds: startSeconds,
       }),
     );

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useAppDispatch } from '@/hooks/useStore';
-import { recentSearchesCleared, searchRemembered } from '@/store/preferences/slice';
+import { recentSearchesCleared, recentSearchAdded } from '@/store/preferences/slice';
 import { spacing } from '@/themes';
 
 interface RecentSearchesProps {
@@ -25,7 +25,7 @@ export function RecentSearches({ searches, onSelect }: RecentSearchesProps): Rea
 
   function repeatSearch(text: string): void {
     Keyboard.dismiss();
-    dispatch(searchRemembered(text));
+    dispatch(recentSearchAdded(text));
     onSelect(text);
   }
 

@@ -11,7 +11,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { SplitView } from '@/layouts/SplitView';
 import { TabHeader } from '@/layouts/TabHeader';
 import type { EpgEvent } from '@/models/epgEvent';
-import { searchRemembered } from '@/store/preferences/slice';
+import { recentSearchAdded } from '@/store/preferences/slice';
 import { selectUnendedEvents } from '@/store/search/selectors';
 
 import { EventPane } from './EventPane';
@@ -36,7 +36,7 @@ export function SearchScreen(): ReactNode {
   const openEvent = useCallback(
     (event: EpgEvent) => {
       Keyboard.dismiss();
-      dispatch(searchRemembered(resultText));
+      dispatch(recentSearchAdded(resultText));
       setSelectedId(event.eventId);
       if (!isWide) {
         navigation.navigate('EventDetail', { event });
@@ -48,7 +48,7 @@ export function SearchScreen(): ReactNode {
   function submitSearch(): void {
     input.submitValue(input.value);
     if (input.query) {
-      dispatch(searchRemembered(input.text));
+      dispatch(recentSearchAdded(input.text));
     }
   }
 

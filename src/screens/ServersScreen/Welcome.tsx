@@ -20,7 +20,7 @@ export function Welcome({ onAddServer }: { onAddServer: () => void }): ReactNode
   const { t } = useTranslation('servers');
   const { isCompact, isShort } = useBreakpoint();
   const listPadding = useListPadding();
-  const hasPinnedButton = isCompact && !isShort;
+  const hasFixedButton = isCompact && !isShort;
   const columnStyle = [styles.column, isShort ? styles.sideColumn : styles.stackedColumn];
   const addButton = (
     <Button title={t('welcome.add')} variant="primary" icon="plus" onPress={onAddServer} />
@@ -46,10 +46,10 @@ export function Welcome({ onAddServer }: { onAddServer: () => void }): ReactNode
                 <AppText style={styles.featureText}>{t(`welcome.${key}`)}</AppText>
               </View>
             ))}
-            {!hasPinnedButton && <View style={styles.inlineButton}>{addButton}</View>}
+            {!hasFixedButton && <View style={styles.inlineButton}>{addButton}</View>}
           </View>
         </View>
-        {hasPinnedButton && addButton}
+        {hasFixedButton && addButton}
       </ScrollView>
     </Screen>
   );

@@ -11,7 +11,7 @@ interface SectionMessageProps {
   message: string;
 }
 
-/** Stands in for the rows of one section, where EmptyState would push the others off screen. */
+/** Replaces the rows of one section, where EmptyState would push the others off screen. */
 export function SectionMessage({ icon, title, message }: SectionMessageProps): ReactNode {
   return (
     <View accessible style={styles.panel}>

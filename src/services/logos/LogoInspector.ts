@@ -1,6 +1,6 @@
 import type { ImageSource } from 'expo-image';
 
-/** Below this mean of the red, green and blue channels, a logo vanishes on the dark theme. */
+/** Below this mean of the red, green and blue channels, a logo is illegible on the dark theme. */
 export const MIN_LOGO_BRIGHTNESS = 0.25;
 
 /** Resolves with true for a dark logo on a transparent background. */

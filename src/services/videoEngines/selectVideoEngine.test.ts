@@ -8,13 +8,13 @@ describe('on Android', () => {
   });
 
   it('selects the engine remembered for the server', () => {
-    expect(selectVideoEngine({ platform, setting: 'automatic', rememberedEngineId: 'vlc' })).toBe(
+    expect(selectVideoEngine({ platform, setting: 'automatic', fallbackEngineId: 'vlc' })).toBe(
       'vlc',
     );
   });
 
   it('prefers the setting to the remembered engine', () => {
-    expect(selectVideoEngine({ platform, setting: 'system', rememberedEngineId: 'vlc' })).toBe(
+    expect(selectVideoEngine({ platform, setting: 'system', fallbackEngineId: 'vlc' })).toBe(
       'system',
     );
   });

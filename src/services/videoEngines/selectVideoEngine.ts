@@ -12,7 +12,7 @@ export interface MediaContext {
 export interface EngineCriteria extends MediaContext {
   setting: VideoEngineSetting;
   /** The engine that last replaced the selected one on this server. */
-  rememberedEngineId?: VideoEngineId;
+  fallbackEngineId?: VideoEngineId;
 }
 
 export function canUseSystemEngine({ platform, fileExtension = '' }: MediaContext): boolean {
@@ -26,5 +26,5 @@ export function selectVideoEngine(criteria: EngineCriteria): VideoEngineId {
   if (criteria.setting !== 'automatic') {
     return criteria.setting;
   }
-  return criteria.rememberedEngineId ?? 'system';
+  return criteria.fallbackEngineId ?? 'system';
 }

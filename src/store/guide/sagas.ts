@@ -37,7 +37,7 @@ const PRUNE_DELAY_MS = 5000;
 
 /**
  * A window that moves again within this time is being scrolled, and sends no request until it has
- * rested this long. An aborted request still costs the server a scan of its whole guide.
+ * been unchanged for this time. The server scans its whole guide even for an aborted request.
  */
 const SCROLL_DEBOUNCE_MS = 150;
 

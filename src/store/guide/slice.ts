@@ -32,7 +32,7 @@ export const guideSlice = createSlice({
   initialState: (): GuideState => ({ windows: {}, channels: {}, invalidationTime: Date.now() }),
   reducers: {
     guideWindowOpened(state, { payload }: PayloadAction<{ id: string; areas: GuideArea[] }>) {
-      // A failure outlasts a small move. Its banner resizes the list, which itself moves the window.
+      // A small move keeps the failure. Its banner resizes the list, which itself moves the window.
       const previousWindow = state.windows[payload.id];
       const hasCommonChannel = previousWindow?.areas[0]?.channelUuids.some(uuid =>
         payload.areas[0]?.channelUuids.includes(uuid),

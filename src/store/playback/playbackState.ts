@@ -14,7 +14,7 @@ export type PlaybackStatus =
   /** Released while the app is in the background. It reopens in the foreground. */
   | 'suspended'
   /** Released until the user stops changing channel. */
-  | 'zapping'
+  | 'changingChannel'
   /** Released until the next reconnection attempt. */
   | 'interrupted'
   /** Released until the server has written more of a running recording. */
@@ -31,7 +31,7 @@ export type PlaybackFailure =
 export interface PlaybackState {
   target: StreamTarget;
   /** The recording was still being written when playback began. */
-  isGrowing: boolean;
+  isStillRecording: boolean;
   engineId: VideoEngineId;
   status: PlaybackStatus;
   failure?: PlaybackFailure;

@@ -7,7 +7,7 @@ import {
   HEADER_LIFETIME_MS,
   STARTUP_TIMEOUT_MS,
   TICKET_LIFETIME_MS,
-  ZAP_DELAY_MS,
+  CHANNEL_CHANGE_DEBOUNCE_MS,
 } from '@/configs/playback';
 
 import { startRuntime } from '..';
@@ -77,10 +77,10 @@ describe('timers', () => {
 
     for (const channelUuid of ['second', 'third']) {
       store.dispatch(playbackActions.channelChanged(channelUuid));
-      await jest.advanceTimersByTimeAsync(ZAP_DELAY_MS - 1);
+      await jest.advanceTimersByTimeAsync(CHANNEL_CHANGE_DEBOUNCE_MS - 1);
     }
 
-    expect(getPlayback().status).toBe('zapping');
+    expect(getPlayback().status).toBe('changingChannel');
   });
 
   it.each([
@@ -103,7 +103,7 @@ describe('preferences', () => {
     const { store, emitEvent } = await startPlayback(CHANNEL_TARGET);
 
     store.dispatch(playbackActions.channelChanged('second'));
-    await jest.advanceTimersByTimeAsync(ZAP_DELAY_MS);
+    await jest.advanceTimersByTimeAsync(CHANNEL_CHANGE_DEBOUNCE_MS);
     emitEvent({ type: 'playing' });
 
     expect(selectPreferences(store.getState()).recentChannelUuids).toEqual(['second']);

@@ -1,4 +1,4 @@
-import isDeepEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal';
 import { all, cancel, delay, fork, put, type SagaGenerator, select, take } from 'typed-redux-saga';
 
 import { HEADER_LIFETIME_MS, TICKET_LIFETIME_MS } from '@/configs/playback';
@@ -8,7 +8,7 @@ import { getServices } from '../context';
 import {
   channelWatched,
   recordingDurationMeasured,
-  videoEngineRemembered,
+  fallbackEngineConfirmed,
 } from '../preferences/slice';
 import { selectRecording, selectWatchState } from '../recordings/selectors';
 import { watchStateChanged } from '../recordings/slice';
@@ -18,15 +18,15 @@ import { selectPlayback } from './selectors';
 import { playbackActions } from './slice';
 import { getTimeoutMs } from './transitions';
 
-/** The user has seen a recording that is left this far into it: the rest is credits or padding. */
+/** A recording closed past this fraction counts as watched: the remainder is credits or padding. */
 const WATCHED_FRACTION = 0.95;
 
 export function* watchPlayback(): SagaGenerator<void> {
   yield* all([
     restartOnChange(({ attemptId, status }) => `${attemptId} ${status}`, runStatusTimer),
     restartOnChange(({ attemptId }) => attemptId, runAuthorizationTimer),
-    restartOnChange(({ hasPlayed }) => hasPlayed, rememberChannel),
-    rememberEngines(),
+    restartOnChange(({ hasPlayed }) => hasPlayed, saveRecentChannel),
+    saveFallbackEngines(),
     saveWatchStates(),
   ]);
 }
@@ -73,14 +73,14 @@ function* runAuthorizationTimer({ engineId }: PlaybackState): SagaGenerator<void
   }
 }
 
-function* rememberChannel({ hasPlayed, target }: PlaybackState): SagaGenerator<void> {
+function* saveRecentChannel({ hasPlayed, target }: PlaybackState): SagaGenerator<void> {
   if (hasPlayed && target.kind === 'channel') {
     yield* put(channelWatched(target.uuid));
   }
 }
 
-/** An engine that replaced the selected one is remembered once it plays. */
-function* rememberEngines(): SagaGenerator<void> {
+/** An engine that replaced the selected one is saved once it plays. */
+function* saveFallbackEngines(): SagaGenerator<void> {
   let playback: PlaybackState | null = null;
   let engineId: PlaybackState['engineId'] | undefined;
   while (true) {
@@ -89,12 +89,12 @@ function* rememberEngines(): SagaGenerator<void> {
       engineId = playback?.engineId;
     } else if (playback.status === 'playing' && playback.engineId !== engineId) {
       engineId = playback.engineId;
-      yield* put(videoEngineRemembered(engineId));
+      yield* put(fallbackEngineConfirmed(engineId));
     }
   }
 }
 
-/** Saves whenever playback comes to rest, and when the player closes. */
+/** Saves whenever playback becomes idle or suspended, and when the player closes. */
 function* saveWatchStates(): SagaGenerator<void> {
   let playback: PlaybackState | null = null;
   while (true) {
@@ -102,13 +102,13 @@ function* saveWatchStates(): SagaGenerator<void> {
     playback = yield* waitForChange(previous);
     if (!playback && previous) {
       yield* saveWatchState(previous);
-    } else if (playback && playback.status !== previous?.status && isAtRest(playback)) {
+    } else if (playback && playback.status !== previous?.status && isIdleOrSuspended(playback)) {
       yield* saveWatchState(playback);
     }
   }
 }
 
-function isAtRest({ status }: PlaybackState): boolean {
+function isIdleOrSuspended({ status }: PlaybackState): boolean {
   return isIdle(status) || status === 'suspended';
 }
 
@@ -117,8 +117,8 @@ function* saveWatchState(playback: PlaybackState): SagaGenerator<void> {
   if (kind !== 'recording' || !playback.hasPlayed) {
     return;
   }
-  const { durationSeconds, isGrowing } = playback;
-  if (durationSeconds && !isGrowing) {
+  const { durationSeconds, isStillRecording } = playback;
+  if (durationSeconds && !isStillRecording) {
     yield* put(recordingDurationMeasured({ recordingUuid, durationSeconds }));
   }
   const recording = yield* select(selectRecording, recordingUuid);
@@ -127,7 +127,7 @@ function* saveWatchState(playback: PlaybackState): SagaGenerator<void> {
   const watchState: WatchState = isFinished
     ? { positionSeconds: 0, isWatched: true }
     : { positionSeconds: playback.positionSeconds, isWatched: saved.isWatched };
-  if (!isDeepEqual(watchState, saved)) {
+  if (!isEqual(watchState, saved)) {
     yield* put(watchStateChanged({ recordingUuid, watchState }));
   }
 }

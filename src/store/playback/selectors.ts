@@ -62,7 +62,7 @@ export function selectCastStatus(state: RootState): CastSession['status'] | unde
   return session && target && isSameSource(session.target, target) ? session.status : undefined;
 }
 
-/** The expected length of the recording stands in while the engine reports no duration. */
+/** Falls back to the expected length of the recording while the engine reports no duration. */
 export function selectDurationSeconds(state: RootState): number {
   const { target, positionSeconds = 0, durationSeconds } = state.playback ?? {};
   const recording = target && selectRecording(state, target.uuid);

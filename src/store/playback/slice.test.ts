@@ -34,7 +34,7 @@ function applySteps(initialState, ...steps) {
 }
 
 function openTarget(kind, overrides = {}) {
-  const start = { engineId: 'system', isGrowing: false, positionSeconds: 0, ...overrides };
+  const start = { engineId: 'system', isStillRecording: false, positionSeconds: 0, ...overrides };
   return applySteps(
     null,
     playbackActions.playbackStarted({ target: { kind, uuid: 'a' }, ...start }),
@@ -234,8 +234,8 @@ describe('seek', () => {
 });
 
 describe('end of a recording', () => {
-  const growingRecording = applySteps(
-    openTarget('recording', { isGrowing: true }),
+  const runningRecording = applySteps(
+    openTarget('recording', { isStillRecording: true }),
     PLAYING,
     createProgress(120, 120),
   );
@@ -255,14 +255,14 @@ describe('end of a recording', () => {
   });
 
   it('reopens a running recording at the end of what had been written', () => {
-    expect(applySteps(growingRecording, ENDED, timeoutElapsed())).toMatchObject({
+    expect(applySteps(runningRecording, ENDED, timeoutElapsed())).toMatchObject({
       status: 'opening',
       startPositionSeconds: 120,
     });
   });
 
   it('ends a running recording once it no longer grows', () => {
-    const state = applySteps(growingRecording, ENDED, timeoutElapsed(), PLAYING, ENDED);
+    const state = applySteps(runningRecording, ENDED, timeoutElapsed(), PLAYING, ENDED);
 
     expect(state.status).toBe('ended');
   });

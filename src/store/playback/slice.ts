@@ -20,7 +20,10 @@ import {
   seekPlayback,
 } from './transitions';
 
-type PlaybackStart = Pick<PlaybackState, 'target' | 'isGrowing' | 'engineId' | 'positionSeconds'>;
+type PlaybackStart = Pick<
+  PlaybackState,
+  'target' | 'isStillRecording' | 'engineId' | 'positionSeconds'
+>;
 
 /** Null while the player is closed. */
 type State = PlaybackState | null;

@@ -1,11 +1,11 @@
 import {
   BUFFERING_TIMEOUT_MS,
-  GROWING_RECORDING_DELAY_MS,
+  RUNNING_RECORDING_REOPEN_DELAY_MS,
   PAUSE_RELEASE_MS,
   RECONNECT_DELAYS_MS,
   STABLE_PLAYBACK_MS,
   STARTUP_TIMEOUT_MS,
-  ZAP_DELAY_MS,
+  CHANNEL_CHANGE_DEBOUNCE_MS,
 } from '@/configs/playback';
 import type { VideoEngineId, VideoEvent, VideoFailureCause } from '@/models/video';
 
@@ -79,7 +79,7 @@ export function changeEngine(state: PlaybackState, engineId: VideoEngineId): Pla
 
 export function changeChannel(state: PlaybackState, channelUuid: string): PlaybackState {
   return {
-    ...releaseStream(state, 'zapping'),
+    ...releaseStream(state, 'changingChannel'),
     target: { ...state.target, uuid: channelUuid },
     // A new id restarts the delay when the channel changes again.
     attemptId: state.attemptId + 1,
@@ -146,9 +146,9 @@ export function getTimeoutMs({ status, reconnectCount }: PlaybackState): number 
     playing: reconnectCount > 0 ? STABLE_PLAYBACK_MS : undefined,
     buffering: BUFFERING_TIMEOUT_MS,
     paused: PAUSE_RELEASE_MS,
-    zapping: ZAP_DELAY_MS,
+    changingChannel: CHANNEL_CHANGE_DEBOUNCE_MS,
     interrupted: RECONNECT_DELAYS_MS[reconnectCount - 1],
-    awaitingData: GROWING_RECORDING_DELAY_MS,
+    awaitingData: RUNNING_RECORDING_REOPEN_DELAY_MS,
   };
   return timeoutsMs[status];
 }
@@ -162,7 +162,7 @@ export function applyTimeout(state: PlaybackState): PlaybackState {
       return { ...state, reconnectCount: 0 };
     case 'paused':
       return releaseStream(state, 'stopped');
-    case 'zapping':
+    case 'changingChannel':
     case 'interrupted':
     case 'awaitingData':
       return openStream(state);
@@ -207,7 +207,7 @@ function applyEnd(state: PlaybackState): PlaybackState {
   const { positionSeconds, startPositionSeconds, durationSeconds = 0 } = state;
   // An attempt that ends where it started has reached the real end, whatever the duration says.
   const hasMoved = Math.abs(positionSeconds - startPositionSeconds) >= MIN_PROGRESS_SECONDS;
-  if (hasMoved && state.isGrowing) {
+  if (hasMoved && state.isStillRecording) {
     return releaseStream(state, 'awaitingData');
   }
   if (hasMoved && durationSeconds - positionSeconds > EARLY_END_SECONDS) {

@@ -24,7 +24,7 @@ export const preferencesSlice = createSlice({
     channelWatched(state, { payload: channelUuid }: PayloadAction<string>) {
       state.recentChannelUuids = moveToFront(state.recentChannelUuids, channelUuid);
     },
-    searchRemembered(state, { payload: text }: PayloadAction<string>) {
+    recentSearchAdded(state, { payload: text }: PayloadAction<string>) {
       state.recentSearches = moveToFront(state.recentSearches, text);
     },
     recentSearchesCleared(state) {
@@ -39,7 +39,7 @@ export const preferencesSlice = createSlice({
         MAX_RECORDING_DURATION_COUNT,
       );
     },
-    videoEngineRemembered(state, { payload }: PayloadAction<VideoEngineId | undefined>) {
+    fallbackEngineConfirmed(state, { payload }: PayloadAction<VideoEngineId | undefined>) {
       state.videoEngine = payload;
     },
   },
@@ -53,8 +53,8 @@ export const {
   preferencesRestored,
   favouriteToggled,
   channelWatched,
-  searchRemembered,
+  recentSearchAdded,
   recentSearchesCleared,
   recordingDurationMeasured,
-  videoEngineRemembered,
+  fallbackEngineConfirmed,
 } = preferencesSlice.actions;

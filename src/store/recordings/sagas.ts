@@ -89,7 +89,7 @@ function* pollRecordings(): SagaGenerator<void> {
   }
 }
 
-/** Reads the entries that are due to start or finish, which keeps every screen's indicators true. */
+/** Reads the entries that are due to start or finish, which keeps the indicators current. */
 function* refreshDueRecordings(): SagaGenerator<void> {
   if (!(yield* select(selectCanPoll))) {
     return;

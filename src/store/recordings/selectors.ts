@@ -94,7 +94,7 @@ export function selectWatchState(state: RootState, recordingUuid: string): Watch
   return resolveWatchState(recording, selectDeviceWatchStates(state));
 }
 
-/** The length of the file. Until it has played, the planned length stands in for it. */
+/** The length of the file. Falls back to the planned length until it has played. */
 export function selectRecordedSeconds(state: RootState, { uuid, paddedRange }: Recording): number {
   const measured = selectPreferences(state).recordingDurations.find(
     ({ recordingUuid }) => recordingUuid === uuid,

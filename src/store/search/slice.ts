@@ -6,7 +6,7 @@ import type { Failure } from '@/models/failure';
 
 export interface EventQueryState {
   isLoading: boolean;
-  /** Stays until the next result replaces it, so it can belong to an earlier query. */
+  /** Kept until the next result replaces it, so it can belong to an earlier query. */
   result?: EventQueryResult;
   failure?: Failure;
 }

@@ -32,7 +32,7 @@ function* waitUntilDisabled({ selectIsEnabled }: Poll): SagaGenerator<void> {
     yield* take();
     if (!(yield* select(selectIsEnabled))) {
       // One screen loses focus just before the next gains it. The server discards the messages
-      // of an aborted long poll, so the poll must outlast that transition.
+      // of an aborted long poll, so the poll must continue through that transition.
       yield* delay(0);
     }
   }

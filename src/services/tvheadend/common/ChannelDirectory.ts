@@ -3,7 +3,7 @@ import { compareChannels, type Channel } from '@/models/channel';
 const RECENT_LIST_AGE_MS = 60_000;
 
 /**
- * Remembers the last channel list. The server selects guide rows by channel name, and the name in
+ * Caches the last channel list. The server selects guide rows by channel name, and the name in
  * a caller's cached channel can be out of date.
  */
 export class ChannelDirectory {

@@ -14,7 +14,7 @@ const gridSchema = z.object({ entries: z.array(z.unknown()) });
 
 const compiledSchemas = new WeakMap<z.ZodType, z.ZodType>();
 
-/** An optional field of the wrong type is ignored, so that it does not cost the whole row. */
+/** An optional field of the wrong type is ignored, so that it does not invalidate the row. */
 export function makeLenient<T>(schema: z.ZodType<T>): z.ZodType<T | undefined> {
   return schema.optional().catch(undefined);
 }
