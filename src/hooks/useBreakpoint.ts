@@ -5,7 +5,7 @@ const WIDE_MIN_WIDTH = 1000;
 const SHORT_MAX_HEIGHT = 500;
 const LARGE_TEXT_MIN_FONT_SCALE = 1.3;
 
-export interface Breakpoint {
+interface Breakpoint {
   /** Bottom tabs instead of the rail. */
   isCompact: boolean;
   /** List plus detail. */

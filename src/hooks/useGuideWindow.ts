@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from './useStore';
 
 const NO_CHANNELS: string[] = [];
 
-export interface GuideWindowStatus {
+interface GuideWindowStatus {
   isLoading: boolean;
   failure?: Failure;
 }

@@ -12,7 +12,7 @@ interface SagaCommandOptions {
   showsFailureToast?: boolean;
 }
 
-export interface SagaCommand<Args extends unknown[], Value> {
+interface SagaCommand<Args extends unknown[], Value> {
   /** Never rejects. A call while the previous one is pending is `cancelled`. */
   run(...args: Args): Promise<CommandResult<Value>>;
   isPending: boolean;

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import type { Channel } from '@/models/channel';
 import { type ChannelPages, getChannelPages, getPageIndex } from '@/models/guide';
 
-export interface VisibleChannels extends ChannelPages {
+interface VisibleChannels extends ChannelPages {
   setVisibleRows(firstIndex: number, lastIndex: number): void;
 }
 

@@ -1,3 +1,5 @@
+import { clampValue } from '@/utils/clampValue';
+
 /** The top-level content categories of ETSI EN 300 468. */
 export type Genre =
   | 'drama'
@@ -45,7 +47,7 @@ export function hasEnded(range: TimeRange, nowSeconds: number): boolean {
   return range.stop <= nowSeconds;
 }
 
-export type EventPhase = 'upcoming' | 'running' | 'ended';
+type EventPhase = 'upcoming' | 'running' | 'ended';
 
 export function getEventPhase(range: TimeRange, nowSeconds: number): EventPhase {
   if (hasEnded(range, nowSeconds)) {
@@ -64,7 +66,7 @@ export function calculateProgress(range: TimeRange, nowSeconds: number): number 
   if (durationSeconds <= 0) {
     return 0;
   }
-  return Math.min(Math.max((nowSeconds - range.start) / durationSeconds, 0), 1);
+  return clampValue((nowSeconds - range.start) / durationSeconds, 0, 1);
 }
 
 export function compareByStart(first: TimeRange, second: TimeRange): number {

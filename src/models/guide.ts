@@ -55,15 +55,6 @@ function listPageUuids(channels: Channel[], startPage: number, stopPage: number)
     .map(channel => channel.uuid);
 }
 
-export function isSameArea(first: GuideArea, second: GuideArea | undefined): boolean {
-  return (
-    first.start === second?.start &&
-    first.stop === second.stop &&
-    first.channelUuids.length === second.channelUuids.length &&
-    first.channelUuids.every((uuid, index) => uuid === second.channelUuids[index])
-  );
-}
-
 export function getBlockStart(seconds: number): number {
   return Math.floor(seconds / GUIDE_BLOCK_SECONDS) * GUIDE_BLOCK_SECONDS;
 }

@@ -1,4 +1,4 @@
-export interface MediaCentreAddress {
+interface MediaCentreAddress {
   /** Lower-case host name or IP address. An IPv6 address includes its brackets. */
   host: string;
   port: number;

@@ -1,14 +1,15 @@
+import { clampValue } from '@/utils/clampValue';
 import type { SignalMeasurement } from './serverStatus';
 
 export type SignalQuality = 'good' | 'fair' | 'poor';
 
-export interface SignalRating {
+interface SignalRating {
   /** From 0 to 1. */
   fraction: number;
   quality: SignalQuality;
 }
 
-export interface Tuning {
+interface Tuning {
   frequencyHz: number;
   /** Present for a satellite mux: H, V, L or R. */
   polarisation?: string;
@@ -39,7 +40,7 @@ export function parseTuning(muxName: string): Tuning | undefined {
 
 export function rateSignal({ value, unit }: SignalMeasurement, isSatellite: boolean): SignalRating {
   const { min, max } = unit === 'dB' && isSatellite ? SATELLITE_SNR_RANGE : METER_RANGES[unit];
-  const fraction = Math.min(Math.max((value - min) / (max - min), 0), 1);
+  const fraction = clampValue((value - min) / (max - min), 0, 1);
   if (fraction >= MIN_GOOD_FRACTION) {
     return { fraction, quality: 'good' };
   }

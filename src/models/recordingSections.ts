@@ -1,8 +1,7 @@
-import { fromUnixTime, getUnixTime, startOfDay } from 'date-fns';
-
 import { compareTexts } from '@/utils/text';
 
 import { compareByStart } from './epgEvent';
+import { getDayStart } from './guideDays';
 import type { Recording, RecordingStatus } from './recording';
 
 export const RECORDING_SEGMENTS = ['upcoming', 'finished', 'failed'] as const;
@@ -53,7 +52,7 @@ export function groupByDay(recordings: Recording[]): RecordingListItem[] {
 
   let previousDayStart: number | undefined;
   for (const recording of recordings.filter(({ status }) => status !== 'recording')) {
-    const dayStart = getUnixTime(startOfDay(fromUnixTime(recording.start)));
+    const dayStart = getDayStart(recording.start);
     if (dayStart !== previousDayStart) {
       items.push({ kind: 'dayHeading', key: `day ${dayStart}`, dayStart });
       previousDayStart = dayStart;

@@ -3,7 +3,7 @@ import { normalizeSearchText } from '@/utils/text';
 
 export type SearchTextStatus = 'empty' | 'tooShort' | 'valid' | 'tooLong';
 
-export interface MatchParts {
+interface MatchParts {
   before: string;
   match: string;
   after: string;

@@ -1,5 +1,8 @@
 export type ServerProtocol = 'http' | 'https';
 
+/** The port of a URL that names none. */
+export const PROTOCOL_PORTS: Record<ServerProtocol, number> = { http: 80, https: 443 };
+
 export type ConnectionStatus = 'ok' | 'unreachable' | 'auth' | 'unknown';
 
 export interface ServerAddress {

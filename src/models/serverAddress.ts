@@ -1,8 +1,7 @@
-import type { ServerProtocol } from './server';
+import { PROTOCOL_PORTS, type ServerProtocol } from './server';
 
 const MAX_PORT = 65_535;
 const MAX_ADDRESS_LENGTH = 2000;
-const PROTOCOL_PORTS: Record<ServerProtocol, number> = { http: 80, https: 443 };
 
 const ADDRESS_PATTERN =
   /^(?:(https?):\/\/)?(?:([^/]*)@)?(\[[\da-f:.]+\]|[\w.-]+)(?::(\d+))?(\/[^?#]*)?(?:[?#].*)?$/i;
@@ -14,7 +13,7 @@ const IPV4_PATTERN = /^((25[0-5]|2[0-4]\d|1?\d?\d)(\.(?!$)|$)){4}$/;
 const PAGE_PATTERN = /\/([^/]+\.html|login|gui(\/.*)?)$/i;
 
 /** Only the parts that the text contained are present. */
-export interface ParsedAddress {
+interface ParsedAddress {
   host: string;
   protocol?: ServerProtocol;
   port?: number;

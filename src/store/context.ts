@@ -4,7 +4,7 @@ import type { AppServices } from '@/services/AppServices';
 import type { TvServerClient } from '@/services/tvheadend/TvServerClient';
 
 /** The signed-in client holds the password, so it stays outside the Redux state. */
-export interface ActiveClient {
+interface ActiveClient {
   current?: TvServerClient;
 }
 

@@ -1,9 +1,10 @@
-import { all, call, delay, type SagaGenerator } from 'typed-redux-saga';
+import { all, call, delay, type SagaGenerator, select, take } from 'typed-redux-saga';
 
 import { SAGA_RESTART_DELAY_MS } from '@/configs/connection';
 import type { Database } from '@/services/database';
 
 import { getServices } from './context';
+import type { RootState } from './rootReducer';
 
 /** Calls `operation` with a signal that aborts when the calling saga is cancelled. */
 export function* callAbortable<Result>(
@@ -33,6 +34,13 @@ export function* callCache<Result>(
   } catch (error) {
     (yield* getServices()).reportError(error);
     return undefined;
+  }
+}
+
+/** Returns at once when `predicate` holds, and otherwise after the action that makes it hold. */
+export function* waitUntil(predicate: (state: RootState) => boolean): SagaGenerator<void> {
+  while (!(yield* select(predicate))) {
+    yield* take();
   }
 }
 

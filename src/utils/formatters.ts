@@ -2,7 +2,7 @@ import { differenceInCalendarDays, formatDistanceStrict, fromUnixTime } from 'da
 import { t } from 'i18next';
 import prettyBytes from 'pretty-bytes';
 
-import { SECONDS_PER_MINUTE } from '@/configs/time';
+import { MS_PER_SECOND, SECONDS_PER_MINUTE } from '@/configs/time';
 import type { TimeRange } from '@/models/epgEvent';
 import type { SignalMeasurement } from '@/models/serverStatus';
 
@@ -14,7 +14,7 @@ const KILO = 1e3;
 const MEGA = 1e6;
 const GIGA = 1e9;
 
-export interface FormatOptions {
+interface FormatOptions {
   locale: string;
   /** Undefined uses the locale's own clock. */
   uses24HourClock?: boolean;
@@ -138,7 +138,7 @@ export function formatDuration(durationSeconds: number): string {
 
 /** `12 minutes ago`. Both times are in epoch milliseconds. */
 export function formatAge(time: number, now: number): string {
-  return now - time < 60_000
+  return now - time < SECONDS_PER_MINUTE * MS_PER_SECOND
     ? t('momentAgo')
     : formatDistanceStrict(time, now, { addSuffix: true, roundingMethod: 'floor' });
 }

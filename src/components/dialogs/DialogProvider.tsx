@@ -9,7 +9,7 @@ import { type Confirmation, ConfirmDialog } from './ConfirmDialog';
 import { type Menu, MenuDialog } from './MenuDialog';
 
 /** Each promise resolves with `false` or `undefined` when the user dismisses the dialog. */
-export interface Dialogs {
+interface Dialogs {
   confirm(confirmation: Confirmation): Promise<boolean>;
   choose<Value>(menu: Menu<Value>): Promise<Value | undefined>;
   /** The content can use the store, but not the navigation hooks. */

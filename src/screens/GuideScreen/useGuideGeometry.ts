@@ -6,6 +6,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectGuideStop } from '@/store/guide/selectors';
 import { selectNowSeconds } from '@/store/lifecycle/selectors';
 
+import { clampValue } from '@/utils/clampValue';
 import { calculateMetrics, type GuideGeometry } from './geometry';
 import { getTimelineStart } from './timeline';
 
@@ -19,7 +20,7 @@ export function useGuideGeometry(): GuideGeometry {
   const stop = useAppSelector(selectGuideStop);
   return useMemo(
     () => ({
-      ...calculateMetrics(isTablet, Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE)),
+      ...calculateMetrics(isTablet, clampValue(fontScale, 1, MAX_FONT_SCALE)),
       timeline: { start, stop },
     }),
     [isTablet, fontScale, start, stop],

@@ -13,6 +13,7 @@ import { selectAdjacentChannel, selectDurationSeconds } from '@/store/playback/s
 import { playbackActions } from '@/store/playback/slice';
 import { colors } from '@/themes';
 
+import { clampValue } from '@/utils/clampValue';
 import { usePlayer } from './PlayerContext';
 import { usePlayerLayout } from './usePlayerLayout';
 
@@ -73,7 +74,7 @@ function SkipButton({ offsetSeconds }: { offsetSeconds: number }): ReactNode {
     <Touchable
       label={t(isForward ? 'skipForward' : 'skipBack', { seconds })}
       style={styles.sideButton}
-      onPress={() => seekTo(Math.min(Math.max(positionSeconds, 0), durationSeconds))}
+      onPress={() => seekTo(clampValue(positionSeconds, 0, durationSeconds))}
     >
       <Icon name={isForward ? 'rotate-cw' : 'rotate-ccw'} size={30} />
       <AppText allowFontScaling={false} variant="tabLabel" style={styles.skipSeconds}>

@@ -120,14 +120,12 @@ export class GuideRepository {
   }
 
   /** Returns the epoch milliseconds of the newest cached block, or undefined without one. */
-  getLastFetchTime(serverId: string): Promise<number | undefined> {
-    return this.database.runTransaction(async connection => {
-      const [row] = await connection.getAllAsync<{ fetch_time: number | null }>(
-        'SELECT max(fetch_time) AS fetch_time FROM guide_blocks WHERE server_id = ?',
-        [serverId],
-      );
-      return row?.fetch_time ?? undefined;
-    });
+  async getLastFetchTime(serverId: string): Promise<number | undefined> {
+    const [row] = await this.database.query<{ fetch_time: number | null }>(
+      'SELECT max(fetch_time) AS fetch_time FROM guide_blocks WHERE server_id = ?',
+      [serverId],
+    );
+    return row?.fetch_time ?? undefined;
   }
 
   /** Removes ended events, and everything on channels other than `channelUuids`. */

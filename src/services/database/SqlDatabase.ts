@@ -1,3 +1,5 @@
+import { createOperationQueue } from '@/utils/promises';
+
 export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's `SQLiteDatabase` that the app uses. */
@@ -12,7 +14,7 @@ export interface SqlConnection {
  * statements of every concurrent caller, and a reader would see it half-written.
  */
 export class SqlDatabase {
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly enqueueOperation = createOperationQueue();
   private connection?: SqlConnection;
 
   /** `openConnection` is called on first use, and again after it has failed. */
@@ -38,13 +40,10 @@ export class SqlDatabase {
 
   /** No other operation runs during `work`, so several reads are consistent without a transaction. */
   runExclusive<Result>(work: (connection: SqlConnection) => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(async () => {
+    return this.enqueueOperation(async () => {
       this.connection ??= await this.openConnection();
       return work(this.connection);
     });
-    // The caller receives the rejection through `result`.
-    this.queue = result.catch(() => undefined);
-    return result;
   }
 }
 

@@ -1,5 +1,6 @@
 import { getApplicationIconAsync, startActivityAsync } from 'expo-intent-launcher';
 
+import { waitForTimeout } from '@/utils/promises';
 import type { ExternalStream } from './ExternalPlayers';
 import type { PlayerLauncher } from './PlayerLauncher';
 
@@ -67,7 +68,7 @@ function startPlayerActivity(
       // Without a title, players display the URL, which can contain the password.
       extra: { title },
     }),
-    new Promise(resolve => setTimeout(resolve, LAUNCH_FAILURE_TIMEOUT_MS)),
+    waitForTimeout(LAUNCH_FAILURE_TIMEOUT_MS),
   ]);
 }
 

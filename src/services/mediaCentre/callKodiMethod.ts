@@ -5,7 +5,7 @@ import type { MediaCentreLogin } from '@/models/mediaCentre';
 
 import { MediaCentreError } from './MediaCentreError';
 
-export interface KodiRequest<Result> {
+interface KodiRequest<Result> {
   method: string;
   params?: object;
   resultSchema: z.ZodType<Result>;

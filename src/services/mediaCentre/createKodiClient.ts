@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { MediaCentreLogin } from '@/models/mediaCentre';
 
+import { waitForTimeout } from '@/utils/promises';
 import { callKodiMethod } from './callKodiMethod';
 import type { MediaCentreClient } from './MediaCentreClient';
 import { MediaCentreError } from './MediaCentreError';
@@ -76,7 +77,7 @@ export function createKodiClient(http: AxiosInstance, timing = DEFAULT_TIMING): 
             `No active player for the stream after ${timing.confirmationTimeoutMs} ms`,
           );
         }
-        await new Promise(resolve => setTimeout(resolve, timing.pollIntervalMs));
+        await waitForTimeout(timing.pollIntervalMs);
       }
     },
   };

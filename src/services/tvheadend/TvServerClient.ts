@@ -20,7 +20,7 @@ export interface TvServerClient {
   readonly status: StatusClient;
 }
 
-export interface ChannelClient {
+interface ChannelClient {
   /** Sorted with `compareChannels`. */
   getChannels(signal?: AbortSignal): Promise<Channel[]>;
   getTags(signal?: AbortSignal): Promise<ChannelTag[]>;
@@ -82,7 +82,7 @@ export interface RecordingClient {
   deleteSeriesRule(uuid: string, signal?: AbortSignal): Promise<void>;
 }
 
-export interface StreamRequest {
+interface StreamRequest {
   url: string;
   headers: Record<string, string>;
 }

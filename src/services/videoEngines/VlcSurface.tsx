@@ -15,6 +15,7 @@ import {
 } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MS_PER_SECOND } from '@/configs/time';
 import type { VideoSurfaceProps } from './VideoEngine';
 import { convertVlcTracks, createVlcTrackSelection } from './vlcTracks';
 
@@ -83,7 +84,7 @@ export function VlcSurface({
   }
 
   function handleFirstPlay({ length, tracks }: MediaInfo): void {
-    durationSecondsRef.current = length > 0 ? length / 1000 : undefined;
+    durationSecondsRef.current = length > 0 ? length / MS_PER_SECOND : undefined;
     setIsOpen(true);
     handleTracks(tracks);
   }
@@ -99,7 +100,7 @@ export function VlcSurface({
     }
     restartStallDetection();
     const durationSeconds = durationSecondsRef.current;
-    onEvent({ type: 'progressed', positionSeconds: time / 1000, durationSeconds });
+    onEvent({ type: 'progressed', positionSeconds: time / MS_PER_SECOND, durationSeconds });
   }
 
   function handlePaused(): void {
@@ -130,5 +131,5 @@ export function VlcSurface({
 
 /** The native `time` prop is an integer. */
 function toMilliseconds(seconds: number): number {
-  return Math.round(seconds * 1000);
+  return Math.round(seconds * MS_PER_SECOND);
 }

@@ -3,13 +3,13 @@ import type { VideoEngineId, VideoEngineSetting } from '@/models/video';
 /** AVPlayer plays neither MPEG-TS nor Matroska, and no stream without a length. */
 const IOS_SYSTEM_FILE_EXTENSIONS = ['mp4', 'm4v', 'mov'];
 
-export interface MediaContext {
+interface MediaContext {
   platform: string;
   /** Of a recording. Absent for a live stream. */
   fileExtension?: string;
 }
 
-export interface EngineCriteria extends MediaContext {
+interface EngineCriteria extends MediaContext {
   setting: VideoEngineSetting;
   /** The engine that last replaced the selected one on this server. */
   fallbackEngineId?: VideoEngineId;

@@ -11,8 +11,8 @@ import {
 
 import type { CastEvent, CastService } from '@/services/cast/CastService';
 
-import { callServer } from '../connection/callServer';
 import { getServices } from '../context';
+import { createExternalUrl } from '../playTargets/createExternalUrl';
 import { activeServerChanged } from '../servers/slice';
 import { selectCastSession } from './selectors';
 import {
@@ -61,9 +61,7 @@ function* applySession(cast: CastService): SagaGenerator<void> {
     return;
   }
   try {
-    const url = yield* callServer((client, signal) =>
-      client.streams.createExternalUrl(session.target, signal),
-    );
+    const url = yield* createExternalUrl(session.target);
     yield* call(() => cast.start(url));
     yield* put(castStarted());
   } catch {

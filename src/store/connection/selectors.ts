@@ -1,5 +1,6 @@
 import type { Failure } from '@/models/failure';
 
+import { selectIsForeground } from '../lifecycle/selectors';
 import type { RootState } from '../rootReducer';
 
 export function selectConnectionFailure(state: RootState): Failure | undefined {
@@ -13,4 +14,9 @@ export function selectIsOffline(state: RootState): boolean {
 
 export function selectIsConnecting(state: RootState): boolean {
   return state.connection.isConnecting;
+}
+
+/** False while connecting, so that a poll uses the rights of the new connection. */
+export function selectCanPoll(state: RootState): boolean {
+  return selectIsForeground(state) && !selectIsConnecting(state) && !selectIsOffline(state);
 }

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { type EpgEvent, isRunning } from '@/models/epgEvent';
 import {
   type ChannelGuide,
@@ -5,7 +6,6 @@ import {
   getBlockStart,
   type GuideArea,
   isRangeLoaded,
-  isSameArea,
   listBlockStarts,
 } from '@/models/guide';
 import { getGuideStop } from '@/models/guideDays';
@@ -19,11 +19,7 @@ export function selectChannelGuide(state: RootState, channelUuid: string): Chann
 }
 
 export function selectIsWindowOpen(state: RootState, id: string, areas: GuideArea[]): boolean {
-  const openAreas = state.guide.windows[id]?.areas;
-  return (
-    openAreas?.length === areas.length &&
-    areas.every((area, index) => isSameArea(area, openAreas[index]))
-  );
+  return isEqual(state.guide.windows[id]?.areas, areas);
 }
 
 /** Epoch milliseconds of the oldest loaded block of `area`, or undefined when none is loaded. */

@@ -11,7 +11,7 @@ import {
 } from '@/models/guide';
 
 /** The part of the guide that one component uses. */
-export interface GuideWindow {
+interface GuideWindow {
   /** In loading order: what is visible, then what is likely to be needed next. */
   areas: GuideArea[];
   /** `isLoading` and `failure` describe the first area. */

@@ -1,5 +1,4 @@
-import { fromUnixTime, getUnixTime, startOfDay } from 'date-fns';
-
+import { getDayStart } from '@/models/guideDays';
 import type { RootState } from '../rootReducer';
 
 export function selectNowSeconds(state: RootState): number {
@@ -8,7 +7,7 @@ export function selectNowSeconds(state: RootState): number {
 
 /** Local midnight, in epoch seconds. */
 export function selectTodayStart(state: RootState): number {
-  return getUnixTime(startOfDay(fromUnixTime(state.lifecycle.nowSeconds)));
+  return getDayStart(selectNowSeconds(state));
 }
 
 export function selectIsForeground(state: RootState): boolean {

@@ -1,9 +1,10 @@
 import type { Failure } from '@/models/failure';
 import { countNewerLines, type LogLine } from '@/models/logLine';
 
+import { selectCanPoll } from '../connection/selectors';
 import type { RootState } from '../rootReducer';
 import { selectCanRecord, selectHasCapability } from '../servers/selectors';
-import { selectCanPoll, selectHasAdminAccess } from '../status/selectors';
+import { selectHasAdminAccess } from '../status/selectors';
 
 /** Newest first, including the lines that a pause withholds. */
 export function selectLogLines(state: RootState): LogLine[] {
@@ -12,7 +13,7 @@ export function selectLogLines(state: RootState): LogLine[] {
 
 /** Newest first. It does not change during a pause. */
 export function selectShownLogLines(state: RootState): LogLine[] {
-  return state.log.pausedLines ?? state.log.lines;
+  return state.log.pausedLines ?? selectLogLines(state);
 }
 
 export function selectIsLogPaused(state: RootState): boolean {

@@ -11,10 +11,10 @@ import type { StreamTarget } from '@/models/stream';
 import type { MediaCentreClient } from '@/services/mediaCentre/MediaCentreClient';
 import { MediaCentreError } from '@/services/mediaCentre/MediaCentreError';
 
-import { callServer } from '../connection/callServer';
 import { getServices } from '../context';
 import { callDatabase } from '../effects';
 import { readPassword, saveWithPassword } from '../passwords';
+import { createExternalUrl } from '../playTargets/createExternalUrl';
 import { getActiveServer } from '../servers/getActiveServer';
 import { mediaCentreDeleted, mediaCentreSaved } from './slice';
 
@@ -58,9 +58,7 @@ export function* playOnMediaCentre(
   if ((yield* getActiveServer()).hasPassword) {
     return { isSuccess: false, failureKind: 'serverHasPassword' };
   }
-  const url = yield* callServer((client, signal) =>
-    client.streams.createExternalUrl(target, signal),
-  );
+  const url = yield* createExternalUrl(target);
   const login = yield* getLogin(mediaCentre);
   return yield* callMediaCentre(client => client.playStream(login, url));
 }

@@ -7,6 +7,7 @@ import { callServer } from '../connection/callServer';
 import { keepRefreshed } from '../connection/keepRefreshed';
 import { getServices } from '../context';
 import { appForegrounded } from '../lifecycle/slice';
+import { createExternalUrl } from './createExternalUrl';
 import { installedPlayersDetected, streamProfileList } from './slice';
 
 /** A player app can only be installed or removed while this app is in the background. */
@@ -30,9 +31,7 @@ export function* openInExternalPlayer(
   { target, title }: NamedStream,
 ): SagaGenerator<{ isLaunched: boolean }> {
   const { externalPlayers } = yield* getServices();
-  const url = yield* callServer((client, signal) =>
-    client.streams.createExternalUrl(target, signal),
-  );
+  const url = yield* createExternalUrl(target);
   try {
     yield* call(() => externalPlayers.openStream(playerId, { url, title }));
     return { isLaunched: true };

@@ -1,10 +1,11 @@
 import isEqual from 'fast-deep-equal';
-import { all, cancel, delay, fork, put, type SagaGenerator, select, take } from 'typed-redux-saga';
+import { all, cancel, delay, fork, put, type SagaGenerator, select } from 'typed-redux-saga';
 
 import { HEADER_LIFETIME_MS, TICKET_LIFETIME_MS } from '@/configs/playback';
 import type { WatchState } from '@/models/recording';
 
 import { getServices } from '../context';
+import { waitUntil } from '../effects';
 import {
   channelWatched,
   recordingDurationMeasured,
@@ -32,9 +33,7 @@ export function* watchPlayback(): SagaGenerator<void> {
 }
 
 function* waitForChange(previous: PlaybackState | null): SagaGenerator<PlaybackState | null> {
-  while ((yield* select(selectPlayback)) === previous) {
-    yield* take('*');
-  }
+  yield* waitUntil(state => selectPlayback(state) !== previous);
   return yield* select(selectPlayback);
 }
 

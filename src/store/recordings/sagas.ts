@@ -22,8 +22,9 @@ import { getNextTransitionTime } from '@/models/recording';
 import { selectChannelList } from '../channels/selectors';
 import { callServer, convertError } from '../connection/callServer';
 import { keepRefreshed } from '../connection/keepRefreshed';
-import { selectIsOffline } from '../connection/selectors';
-import { selectIsForeground, selectNowSeconds } from '../lifecycle/selectors';
+import { selectCanPoll } from '../connection/selectors';
+import { waitUntil } from '../effects';
+import { selectNowSeconds } from '../lifecycle/selectors';
 import { appForegrounded, clockTicked } from '../lifecycle/slice';
 import type { RootState } from '../rootReducer';
 import { selectCanRecord } from '../servers/selectors';
@@ -63,13 +64,10 @@ function* refreshRecordings(): SagaGenerator<Failure | undefined> {
 
 /** The recordings can be the largest response, and would delay the channels and their events. */
 function* waitForFirstScreen(): SagaGenerator<void> {
-  if (!(yield* select(selectIsFirstChannelListPending))) {
-    return;
+  if (yield* select(selectIsFirstChannelListPending)) {
+    yield* waitUntil(state => !selectIsFirstChannelListPending(state));
+    yield* delay(FIRST_RECORDINGS_DELAY_MS);
   }
-  while (yield* select(selectIsFirstChannelListPending)) {
-    yield* take('*');
-  }
-  yield* delay(FIRST_RECORDINGS_DELAY_MS);
 }
 
 function* pollWhileFocused(): SagaGenerator<void> {
@@ -82,7 +80,7 @@ function* pollWhileFocused(): SagaGenerator<void> {
 function* pollRecordings(): SagaGenerator<void> {
   while (true) {
     const { isRefreshing } = yield* select(selectRecordingList);
-    if (!isRefreshing && (yield* select(selectCanPoll))) {
+    if (!isRefreshing && (yield* select(selectShouldPollRecordings))) {
       yield* put(recordingsRefreshRequested());
     }
     yield* delay(RECORDINGS_POLL_INTERVAL_MS);
@@ -91,7 +89,7 @@ function* pollRecordings(): SagaGenerator<void> {
 
 /** Reads the entries that are due to start or finish, which keeps the indicators current. */
 function* refreshDueRecordings(): SagaGenerator<void> {
-  if (!(yield* select(selectCanPoll))) {
+  if (!(yield* select(selectShouldPollRecordings))) {
     return;
   }
   const nowSeconds = yield* select(selectNowSeconds);
@@ -119,6 +117,6 @@ function selectIsFirstChannelListPending(state: RootState): boolean {
   return fetchTime === undefined && (isRefreshing || failure === undefined);
 }
 
-function selectCanPoll(state: RootState): boolean {
-  return selectIsForeground(state) && selectCanRecord(state) && !selectIsOffline(state);
+function selectShouldPollRecordings(state: RootState): boolean {
+  return selectCanRecord(state) && selectCanPoll(state);
 }

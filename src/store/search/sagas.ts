@@ -1,22 +1,11 @@
 import type { Action, ActionCreatorWithPayload } from '@reduxjs/toolkit';
-import {
-  call,
-  cancel,
-  delay,
-  fork,
-  put,
-  race,
-  type SagaGenerator,
-  take,
-  takeEvery,
-} from 'typed-redux-saga';
+import { call, delay, put, race, type SagaGenerator, take, takeEvery } from 'typed-redux-saga';
 
 import type { EventQuery } from '@/models/eventQuery';
 import type { Failure } from '@/models/failure';
 
 import { convertError } from '../connection/callServer';
-import { retryResponseFailures } from '../connection/keepRefreshed';
-import { serverConnected } from '../connection/slice';
+import { keepRefreshed } from '../connection/keepRefreshed';
 import { appForegrounded } from '../lifecycle/slice';
 import { runEventQuery } from './runEventQuery';
 import {
@@ -41,13 +30,9 @@ function* runUntilSuperseded({ payload }: ReturnType<typeof queryOpened>): SagaG
 }
 
 function* keepQueryLoaded({ id, query, debounceMs }: QueryRequest): SagaGenerator<void> {
-  const isRefreshRequest = matchQueryAction(queryRefreshRequested, id);
+  const refreshTrigger = { match: matchQueryAction(queryRefreshRequested, id) };
   yield* delay(debounceMs);
-  while (true) {
-    const task = yield* fork(retryResponseFailures, () => loadQuery(id, query));
-    yield* take([isRefreshRequest, serverConnected.type, appForegrounded.type]);
-    yield* cancel(task);
-  }
+  yield* keepRefreshed(() => loadQuery(id, query), [refreshTrigger, appForegrounded]);
 }
 
 function* loadQuery(id: string, query: EventQuery): SagaGenerator<Failure | undefined> {

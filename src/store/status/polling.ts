@@ -5,10 +5,11 @@ import type { Failure } from '@/models/failure';
 
 import { convertError } from '../connection/callServer';
 import { calculateRetryDelayMs } from '../connection/retryDelay';
+import { waitUntil } from '../effects';
 import type { RootState } from '../rootReducer';
 import { adminRightDenied, statusRefreshRequested } from './slice';
 
-export interface Poll {
+interface Poll {
   /** A request in progress is aborted when this becomes false. */
   selectIsEnabled(state: RootState): boolean;
   request(): SagaGenerator<void>;
@@ -20,21 +21,17 @@ export interface Poll {
 /** Repeats `poll.request` whenever the poll is enabled. It never returns. */
 export function* runPoll(poll: Poll): SagaGenerator<void> {
   while (true) {
-    while (!(yield* select(poll.selectIsEnabled))) {
-      yield* take();
-    }
+    yield* waitUntil(poll.selectIsEnabled);
     yield* race([call(repeatRequest, poll), call(waitUntilDisabled, poll)]);
   }
 }
 
 function* waitUntilDisabled({ selectIsEnabled }: Poll): SagaGenerator<void> {
   while (yield* select(selectIsEnabled)) {
-    yield* take();
-    if (!(yield* select(selectIsEnabled))) {
-      // One screen loses focus just before the next gains it. The server discards the messages
-      // of an aborted long poll, so the poll must continue through that transition.
-      yield* delay(0);
-    }
+    yield* waitUntil(state => !selectIsEnabled(state));
+    // One screen loses focus just before the next gains it. The server discards the messages of an
+    // aborted long poll, so the poll must continue through that transition.
+    yield* delay(0);
   }
 }
 

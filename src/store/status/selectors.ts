@@ -1,8 +1,7 @@
 import type { Failure } from '@/models/failure';
 import type { DiskSpace } from '@/models/serverStatus';
 
-import { selectIsConnecting, selectIsOffline } from '../connection/selectors';
-import { selectIsForeground } from '../lifecycle/selectors';
+import { selectCanPoll, selectIsConnecting, selectIsOffline } from '../connection/selectors';
 import type { RootState } from '../rootReducer';
 import { selectCanRecord, selectIsAdmin } from '../servers/selectors';
 import type { ServerActivity } from './slice';
@@ -38,11 +37,6 @@ export function selectAreInputsCurrent({ status }: RootState): boolean {
 
 export function selectHasAdminAccess(state: RootState): boolean {
   return selectIsAdmin(state) && !state.status.isAdminRightDenied;
-}
-
-/** Waiting for the connection means that a poll uses the rights of that connection. */
-export function selectCanPoll(state: RootState): boolean {
-  return selectIsForeground(state) && !selectIsConnecting(state) && !selectIsOffline(state);
 }
 
 export function selectShouldPollActivity(state: RootState): boolean {

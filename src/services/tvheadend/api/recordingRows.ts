@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { SECONDS_PER_MINUTE } from '@/configs/time';
 import type { Recording, RecordingFailureCause, RecordingPadding } from '@/models/recording';
 import type { ServerAddress } from '@/models/server';
 
@@ -190,5 +191,5 @@ function inferFailureCause(row: EntryRow): RecordingFailureCause {
 }
 
 function countWholeMinutes(seconds: number): number {
-  return Math.max(Math.floor(seconds / 60), 0);
+  return Math.max(Math.floor(seconds / SECONDS_PER_MINUTE), 0);
 }

@@ -1,4 +1,5 @@
 import { MAX_CONCURRENT_REQUEST_COUNT } from '@/configs/network';
+import { waitForTimeout } from '@/utils/promises';
 
 /** Each pause can last a frame, so smaller batches would mostly add waiting time. */
 const CONVERSION_BATCH_SIZE = 500;
@@ -26,7 +27,7 @@ export async function convertInBatches<Row, Item>(
   const results: Item[][] = [];
   for (const batch of splitIntoBatches(rows, CONVERSION_BATCH_SIZE)) {
     if (results.length > 0) {
-      await new Promise(resolve => setTimeout(resolve, 0));
+      await waitForTimeout(0);
     }
     results.push(convertRows(batch));
   }

@@ -32,15 +32,3 @@ export async function confirmChange<Result>(change: Change<Result>): Promise<Res
   }
   return result;
 }
-
-/** Returns a function that runs operations one at a time, in the order of its calls. */
-export function createOperationQueue(): <Result>(
-  operation: () => Promise<Result>,
-) => Promise<Result> {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-  return operation => {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  };
-}

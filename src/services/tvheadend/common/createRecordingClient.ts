@@ -1,5 +1,5 @@
+import { createOperationQueue } from '@/utils/promises';
 import type { RecordingClient } from '../TvServerClient';
-import { createOperationQueue } from './confirmChange';
 import type { DvrGateway } from './DvrGateway';
 import {
   cancelRecording,

@@ -7,6 +7,7 @@ import {
   type WatchState,
 } from '@/models/recording';
 
+import { waitForTimeout } from '@/utils/promises';
 import { ServerError } from '../ServerError';
 import { confirmChange } from './confirmChange';
 import { requireMethod, type DvrGateway } from './DvrGateway';
@@ -138,7 +139,7 @@ function stopByCancelling(
     return gateway.cancelEntry(recording.uuid, signal);
   }
   const delayMs = Math.max(getRemainingMs(recording), 0) + COMPLETION_DELAY_MS;
-  return new Promise(resolve => setTimeout(resolve, delayMs));
+  return waitForTimeout(delayMs);
 }
 
 /** Whether `recording` can finish before a request that is sent now arrives. */

@@ -1,8 +1,8 @@
 import type { Recording, RecordingFailureCause } from '@/models/recording';
 
-export type RecordingOutcome = Pick<Recording, 'status' | 'failureCause' | 'error'>;
+type RecordingOutcome = Pick<Recording, 'status' | 'failureCause' | 'error'>;
 
-export interface EntryState {
+interface EntryState {
   /** Such as `scheduled`, `recordingError` or `completedRerecord`. */
   scheduleState: string;
   /** From 4.2 it is in the user's language. */

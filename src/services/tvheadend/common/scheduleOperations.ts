@@ -71,7 +71,9 @@ export async function recordSeries(
     description: `record the series of event ${event.eventId}`,
     sendRequest: () => gateway.createSeriesRule(event, signal),
     readResult: async () =>
-      (await gateway.getSeriesRules(signal)).find(candidate => isRuleOfEvent(candidate, event)),
+      (await gateway.getSeriesRules(signal)).find(candidate =>
+        isLinkedRuleOfEvent(candidate, event),
+      ),
   });
   return omitSeriesLink(rule);
 }
@@ -120,7 +122,7 @@ async function getCurrentEvent(
   return event;
 }
 
-function isRuleOfEvent(rule: LinkedSeriesRule, event: LinkedEvent): boolean {
+function isLinkedRuleOfEvent(rule: LinkedSeriesRule, event: LinkedEvent): boolean {
   const isSameSeries = rule.seriesLink
     ? rule.seriesLink === event.seriesLink
     : rule.title.toLowerCase() === event.title.toLowerCase();

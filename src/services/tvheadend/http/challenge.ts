@@ -1,7 +1,7 @@
 /** Strongest first. */
 const DIGEST_ALGORITHMS = ['SHA-512-256', 'SHA-256', 'MD5'] as const;
 
-export type DigestAlgorithm = (typeof DIGEST_ALGORITHMS)[number];
+type DigestAlgorithm = (typeof DIGEST_ALGORITHMS)[number];
 
 export interface DigestChallenge {
   scheme: 'digest';

@@ -1,9 +1,7 @@
-import { buildBaseUrl, type ServerAddress } from '@/models/server';
+import { buildBaseUrl, PROTOCOL_PORTS, type ServerAddress } from '@/models/server';
 
 /** Arrays and objects are sent as JSON, and undefined values are omitted. */
 export type RequestParameters = Record<string, string | number | object | undefined>;
-
-const DEFAULT_PORTS = { http: 80, https: 443 };
 
 /** Captures the protocol, host, port and path with query. A URL with user info does not match. */
 const HTTP_URL_PATTERN = /^(https?):\/\/(\[[\da-f:.]+\]|[^/?#@:\\]+)(?::(\d+))?(\/[^#]*)?(?:#|$)/i;
@@ -32,7 +30,7 @@ export function getSameOriginUri(address: ServerAddress, url: string): string | 
   const isSameOrigin =
     protocol?.toLowerCase() === address.protocol &&
     host?.toLowerCase() === address.host.toLowerCase() &&
-    Number(port ?? DEFAULT_PORTS[address.protocol]) === address.port;
+    Number(port ?? PROTOCOL_PORTS[address.protocol]) === address.port;
   return isSameOrigin ? uri : undefined;
 }
 
