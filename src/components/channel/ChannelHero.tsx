@@ -6,20 +6,19 @@ import { StyleSheet, View } from 'react-native';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useAppSelector } from '@/hooks/useStore';
 import { type Channel, formatChannelLabel } from '@/models/channel';
-import { selectIsOffline } from '@/store/connection/selectors';
 import { selectCurrentEvent } from '@/store/guide/selectors';
 import { sizes, spacing } from '@/themes';
 import { formatTitle } from '@/utils/formatters';
 
 import { AppText } from '../AppText';
 import { Artwork } from '../Artwork';
-import { Button } from '../Button';
 import { EventOverline } from '../event/EventOverline';
 import { BANNER_ASPECT_RATIO } from '../programme/ProgrammeLayout';
 import { LiveProgressBar } from '../ProgressBar';
 import { RecordNowButton } from '../recording/RecordNowButton';
 import { Touchable } from '../Touchable';
 import { FavouriteButton } from './FavouriteButton';
+import { WatchButton } from './WatchButton';
 
 interface ChannelHeroProps {
   channel: Channel;
@@ -29,11 +28,10 @@ interface ChannelHeroProps {
 
 /** What the channel is showing now, with Watch and Record. */
 export function ChannelHero({ channel, isPane }: ChannelHeroProps): ReactNode {
-  const { t } = useTranslation(['common', 'channels']);
+  const { t } = useTranslation('channels');
   const navigation = useNavigation();
   const { isCompact, isWide, isShort } = useBreakpoint();
   const event = useAppSelector(state => selectCurrentEvent(state, channel.uuid));
-  const isOffline = useAppSelector(selectIsOffline);
   const isSideBySide = !isWide && (!isCompact || isShort);
   const titleVariant = isCompact || isShort ? 'heading' : 'title';
 
@@ -64,18 +62,12 @@ export function ChannelHero({ channel, isPane }: ChannelHeroProps): ReactNode {
           </Touchable>
         ) : (
           <AppText variant={titleVariant}>
-            {isPane ? formatChannelLabel(channel) : t('channels:liveTv')}
+            {isPane ? formatChannelLabel(channel) : t('liveTv')}
           </AppText>
         )}
         <View style={styles.buttons}>
-          <Button
-            title={t('watch')}
-            variant="primary"
-            icon="play"
-            disabled={isOffline}
-            onPress={() =>
-              navigation.navigate('PlaySheet', { target: { kind: 'channel', uuid: channel.uuid } })
-            }
+          <WatchButton
+            channelUuid={channel.uuid}
             style={isCompact ? styles.flexGrow : styles.watchButton}
           />
           <RecordNowButton channel={channel} style={isCompact && styles.flexGrow} />

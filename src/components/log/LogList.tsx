@@ -11,6 +11,7 @@ import { selectSettings } from '@/store/settings/selectors';
 import { spacing } from '@/themes';
 
 import { Button } from '../Button';
+import { SEARCHABLE_LIST_PROPS } from '../searchableListProps';
 import { LogLineText } from './LogLineText';
 
 /** The list follows the newest line while its scroll offset is below this. */
@@ -51,6 +52,7 @@ export function LogList({ filterText, emptyState }: LogListProps): ReactNode {
   return (
     <View style={styles.container}>
       <FlashList
+        {...SEARCHABLE_LIST_PROPS}
         ref={listRef}
         testID="logList"
         data={lines}
@@ -58,9 +60,6 @@ export function LogList({ filterText, emptyState }: LogListProps): ReactNode {
         renderItem={renderLine}
         onScroll={trackScrollOffset}
         ListEmptyComponent={emptyState}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[listPadding, filterText === '' && styles.flexGrow]}
       />
       {newLineCount > 0 && (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/useFormatters';
-import { useOverlapCheck } from '@/hooks/useOverlapCheck';
+import { useOverlapCheck } from '@/hooks/recording/useOverlapCheck';
 import { useSagaCommand } from '@/hooks/useSagaCommand';
 import { useAppSelector } from '@/hooks/useStore';
 import type { EpgEvent } from '@/models/epgEvent';

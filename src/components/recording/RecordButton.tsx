@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEventRecording } from '@/hooks/useEventRecording';
+import { useEventRecording } from '@/hooks/recording/useEventRecording';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { EpgEvent } from '@/models/epgEvent';
 import { formatTitle } from '@/utils/formatters';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRecordNow } from '@/hooks/useRecordNow';
+import { useRecordNow } from '@/hooks/recording/useRecordNow';
 import type { Channel } from '@/models/channel';
 
 import { type RecordButtonAppearance, RecordingControlButton } from './RecordingControlButton';

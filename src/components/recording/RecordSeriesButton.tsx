@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSagaCommand } from '@/hooks/useSagaCommand';
-import { useSeriesRuleDeletion } from '@/hooks/useSeriesRuleDeletion';
+import { useSeriesRuleDeletion } from '@/hooks/recording/useSeriesRuleDeletion';
 import { useAppSelector } from '@/hooks/useStore';
 import { type EpgEvent, hasEnded } from '@/models/epgEvent';
 import { selectChannel } from '@/store/channels/selectors';

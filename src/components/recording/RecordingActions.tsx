@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRecordingActions } from '@/hooks/useRecordingActions';
-import { getRemovalKind, useRecordingRemoval } from '@/hooks/useRecordingRemoval';
+import { useRecordingActions } from '@/hooks/recording/useRecordingActions';
+import { getRemovalKind, useRecordingRemoval } from '@/hooks/recording/useRecordingRemoval';
 import { useAppSelector } from '@/hooks/useStore';
 import { getWatchStatus, isPlayable, type Recording } from '@/models/recording';
 import { selectIsOffline } from '@/store/connection/selectors';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RecordingControl } from '@/hooks/useEventRecording';
+import type { RecordingControl } from '@/hooks/recording/useEventRecording';
 
 import { Button, type ButtonProps } from '../Button';
 import { Icon } from '../Icon';

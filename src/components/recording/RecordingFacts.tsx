@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
-import { useRecordingActions } from '@/hooks/useRecordingActions';
+import { useRecordingActions } from '@/hooks/recording/useRecordingActions';
 import { useAppSelector } from '@/hooks/useStore';
 import { getWatchStatus, isPlayable, isUpcoming, type Recording } from '@/models/recording';
 import { applyPadding } from '@/models/recordingOverlap';

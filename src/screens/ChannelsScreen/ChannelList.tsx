@@ -9,6 +9,7 @@ import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } fro
 import { type RefreshControlProps, StyleSheet, View } from 'react-native';
 
 import { ChannelFilterChips } from '@/components/ChannelFilterChips';
+import { SEARCHABLE_LIST_PROPS } from '@/components/searchableListProps';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useNowAndNextWindow } from '@/hooks/useGuideWindow';
 import { useVisibleChannels } from '@/hooks/useVisibleChannels';
@@ -94,6 +95,7 @@ export function ChannelList({
     <>
       {renderBanner(guideFailure)}
       <FlashList
+        {...SEARCHABLE_LIST_PROPS}
         ref={listRef}
         data={channels}
         numColumns={columnCount}
@@ -102,10 +104,7 @@ export function ChannelList({
         onViewableItemsChanged={trackVisibleRows}
         ListHeaderComponent={hasFilters ? header : undefined}
         ListEmptyComponent={emptyState}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[listPadding, !isSearching && styles.flexGrow]}
       />
     </>

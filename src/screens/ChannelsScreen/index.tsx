@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChannelSchedule } from '@/components/channel/ChannelSchedule';
@@ -11,6 +11,7 @@ import { SearchField } from '@/components/SearchField';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTextSearch } from '@/hooks/useTextSearch';
 import { SplitView } from '@/layouts/SplitView';
 import { TabHeader } from '@/layouts/TabHeader';
 import { createChannelSearch } from '@/models/channel';
@@ -50,15 +51,9 @@ export function ChannelsScreen(): ReactNode {
   const [searchText, setSearchText] = useState<string>();
   const isSearching = searchText !== undefined;
   const deferredText = useDeferredValue(searchText ?? '');
-  const searchChannels = useMemo(
-    () => (isSearching ? createChannelSearch(allChannels) : undefined),
-    [allChannels, isSearching],
-  );
+  const query = isSearching ? deferredText : undefined;
   const filteredChannels = useAppSelector(selectFilteredChannels);
-  const channels = useMemo(
-    () => searchChannels?.(deferredText) ?? filteredChannels,
-    [deferredText, filteredChannels, searchChannels],
-  );
+  const channels = useTextSearch(createChannelSearch, allChannels, query) ?? filteredChannels;
 
   const [selectedUuid, setSelectedUuid] = useState('');
   const selectedChannel =

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, MAX_FONT_SCALE } from '@/components/AppText';
 import { Artwork } from '@/components/Artwork';
 import { Button } from '@/components/Button';
+import { WatchButton } from '@/components/channel/WatchButton';
 import { EventOverline } from '@/components/event/EventOverline';
 import { SummarySkeleton } from '@/components/programme/PaneSkeleton';
 import { LiveProgressBar } from '@/components/ProgressBar';
@@ -14,7 +15,6 @@ import { useGuideWindow } from '@/hooks/useGuideWindow';
 import { useAppSelector } from '@/hooks/useStore';
 import type { Channel } from '@/models/channel';
 import { type EpgEvent, isRunning } from '@/models/epgEvent';
-import { selectIsOffline } from '@/store/connection/selectors';
 import { selectCurrentBlockStart } from '@/store/guide/selectors';
 import { selectNowSeconds } from '@/store/lifecycle/selectors';
 import { ARTWORK_ASPECT_RATIO, sizes, spacing } from '@/themes';
@@ -37,8 +37,7 @@ interface GuidePreviewProps {
 export function GuidePreview({ channel, event }: GuidePreviewProps): ReactNode {
   const { t } = useTranslation(['common', 'guide']);
   const { width, height } = useArtworkSize();
-  const { openEvent, watchChannel } = useGuideNavigation();
-  const isOffline = useAppSelector(selectIsOffline);
+  const { openEvent } = useGuideNavigation();
   const isLive = useAppSelector(state => !event || isRunning(event, selectNowSeconds(state)));
   // The current event of the channel stays loaded when the grid scrolls away from it.
   const start = useAppSelector(selectCurrentBlockStart);
@@ -66,15 +65,7 @@ export function GuidePreview({ channel, event }: GuidePreviewProps): ReactNode {
           )}
         </View>
         <View style={styles.actions}>
-          {isLive && (
-            <Button
-              title={t('watch')}
-              icon="play"
-              variant="primary"
-              disabled={isOffline}
-              onPress={() => watchChannel(channel.uuid)}
-            />
-          )}
+          {isLive && <WatchButton channelUuid={channel.uuid} />}
           {event && <RecordButton key={event.eventId} event={event} />}
           {event && <Button title={t('guide:details')} onPress={() => openEvent(event)} />}
         </View>

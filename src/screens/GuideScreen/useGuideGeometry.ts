@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { MAX_FONT_SCALE } from '@/components/AppText';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectGuideStop } from '@/store/guide/selectors';
 import { selectNowSeconds } from '@/store/lifecycle/selectors';
@@ -10,12 +11,10 @@ import { clampValue } from '@/utils/clampValue';
 import { calculateMetrics, type GuideGeometry } from './geometry';
 import { getTimelineStart } from './timeline';
 
-const TABLET_MIN_SIDE = 600;
-
 /** The timeline advances with the clock, one slot at a time. A rotation changes nothing. */
 export function useGuideGeometry(): GuideGeometry {
-  const { width, height, fontScale } = useWindowDimensions();
-  const isTablet = Math.min(width, height) >= TABLET_MIN_SIDE;
+  const { fontScale } = useWindowDimensions();
+  const { isTablet } = useBreakpoint();
   const start = useAppSelector(state => getTimelineStart(selectNowSeconds(state)));
   const stop = useAppSelector(selectGuideStop);
   return useMemo(

@@ -20,21 +20,24 @@ interface MediaCentreFormProps {
 
 export function MediaCentreForm({ mediaCentre, password }: MediaCentreFormProps): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
-  const { form, testReport, isTesting, isSaving, applyAddress, test, save } = useMediaCentreForm(
-    mediaCentre,
-    password,
-  );
+  const { form, testReport, isTesting, isSaving, applyAddress, testLogin, saveForm } =
+    useMediaCentreForm(mediaCentre, password);
   const { control, setFocus } = form;
   const leadingFieldProps = { control, enterKeyHint: 'next', submitBehavior: 'submit' } as const;
 
   const buttons = (
     <View style={styles.row}>
-      <Button title={t('common:test')} isPending={isTesting} onPress={test} style={styles.half} />
+      <Button
+        title={t('common:test')}
+        isPending={isTesting}
+        onPress={testLogin}
+        style={styles.half}
+      />
       <Button
         title={t('common:save')}
         variant="primary"
         isPending={isSaving}
-        onPress={save}
+        onPress={saveForm}
         style={styles.half}
       />
     </View>
@@ -84,7 +87,7 @@ export function MediaCentreForm({ mediaCentre, password }: MediaCentreFormProps)
         label={t('mediaCentreForm.password')}
         isPassword
         enterKeyHint="go"
-        onSubmitEditing={test}
+        onSubmitEditing={testLogin}
       />
       <AppText variant="caption" color="textMuted">
         {t('mediaCentreForm.setupHelp')}

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { showToast } from '@/components/Toast';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { useFormExit } from '@/hooks/useFormExit';
 import { useSagaCommand } from '@/hooks/useSagaCommand';
 import type { MediaCentre, MediaCentreDraft, MediaCentreLogin } from '@/models/mediaCentre';
 import { saveMediaCentre, testMediaCentre } from '@/store/mediaCentres/sagas';
@@ -28,8 +28,8 @@ interface MediaCentreFormController {
   isTesting: boolean;
   isSaving: boolean;
   applyAddress(): void;
-  test(): void;
-  save(): void;
+  testLogin(): void;
+  saveForm(): void;
 }
 
 export function useMediaCentreForm(
@@ -47,15 +47,7 @@ export function useMediaCentreForm(
   const testCommand = useSagaCommand(testMediaCentre, { scope: 'device' });
   const saveCommand = useSagaCommand(saveMediaCentre, { scope: 'device' });
   const [lastTest, setLastTest] = useState<{ loginKey: string; report: MediaCentreReport }>();
-  const [isSaved, setIsSaved] = useState(false);
-  useDiscardConfirmation(form.formState.isDirty && !isSaved);
-
-  // The form closes after the render that removes the discard confirmation.
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
+  const { isSaved, closeAfterSave } = useFormExit(form.formState.isDirty, navigation.goBack);
 
   function applyAddress(): void {
     const values = distributeAddress(form.getValues());
@@ -80,7 +72,7 @@ export function useMediaCentreForm(
     const result = await saveCommand.run(draft, mediaCentre?.id);
     if (result.status === 'succeeded') {
       showToast({ tone: 'success', title: t('mediaCentres.saved', { name: draft.name }) });
-      setIsSaved(true);
+      closeAfterSave();
     }
   }
 
@@ -95,7 +87,7 @@ export function useMediaCentreForm(
     isTesting: testCommand.isPending,
     isSaving: saveCommand.isPending || isSaved,
     applyAddress,
-    test: () => submitForm(testDraft),
-    save: () => submitForm(saveDraft),
+    testLogin: () => submitForm(testDraft),
+    saveForm: () => submitForm(saveDraft),
   };
 }

@@ -2,6 +2,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { type RefreshControlProps, StyleSheet } from 'react-native';
 
+import { SEARCHABLE_LIST_PROPS } from '@/components/searchableListProps';
 import { useListPadding } from '@/layouts/Screen';
 import type { MuxListItem } from '@/models/muxNetwork';
 
@@ -51,15 +52,13 @@ export function MuxList({
   );
   return (
     <FlashList
+      {...SEARCHABLE_LIST_PROPS}
       data={items}
       keyExtractor={getItemKey}
       getItemType={item => item.kind}
       renderItem={renderItem}
       ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[listPadding, !isSearching && styles.flexGrow]}
     />
   );

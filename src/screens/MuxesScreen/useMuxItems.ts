@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import { useAppSelector } from '@/hooks/useStore';
+import { useTextSearch } from '@/hooks/useTextSearch';
 import type { Mux } from '@/models/mux';
 import {
   createMuxSearch,
@@ -24,14 +25,7 @@ type Expansions = Map<string, Record<string, boolean>>;
 export function useMuxItems(query: string): MuxItems {
   const allNetworks = useAppSelector(selectMuxNetworks);
   const isSearching = query !== '';
-  const searchMuxes = useMemo(
-    () => (isSearching ? createMuxSearch(allNetworks) : undefined),
-    [allNetworks, isSearching],
-  );
-  const networks = useMemo(
-    () => searchMuxes?.(query) ?? allNetworks,
-    [allNetworks, query, searchMuxes],
-  );
+  const networks = useTextSearch(createMuxSearch, allNetworks, query || undefined) ?? allNetworks;
 
   const [expansions, setExpansions] = useState<Expansions>(new Map());
   const expansion = expansions.get(query);

@@ -14,7 +14,7 @@ import {
   isStreamOpen,
   type PlaybackState,
 } from '@/store/playback/playbackState';
-import { selectCastStatus } from '@/store/playback/selectors';
+import { selectIsCasting } from '@/store/playback/selectors';
 import { playbackActions } from '@/store/playback/slice';
 
 import { Backdrop } from './Backdrop';
@@ -36,7 +36,7 @@ export function Player({ playback }: { playback: PlaybackState }): ReactNode {
   const { isPortrait, portraitPictureHeight } = usePlayerLayout();
   const surfaceRef = useRef<VideoSurfaceHandle>(null);
   const [isFilling, setIsFilling] = useState(false);
-  const isCasting = useAppSelector(state => selectCastStatus(state) === 'playing');
+  const isCasting = useAppSelector(selectIsCasting);
   const subject = usePlayerSubject(playback.target);
   const { status, attemptId } = playback;
   const visibility = useControlsVisibility(hasPicture(playback) && status !== 'paused');

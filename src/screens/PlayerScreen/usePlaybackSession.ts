@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { useAppSelector, useAppStore } from '@/hooks/useStore';
 import type { StreamTarget } from '@/models/stream';
 import { selectVideoEngine } from '@/services/videoEngines/selectVideoEngine';
-import { selectCastStatus } from '@/store/playback/selectors';
+import { selectIsCasting } from '@/store/playback/selectors';
 import { playbackActions } from '@/store/playback/slice';
 import { selectPreferences } from '@/store/preferences/selectors';
 import { selectRecording } from '@/store/recordings/selectors';
@@ -13,7 +13,7 @@ import { selectSettings } from '@/store/settings/selectors';
 /** Plays `target` while the component is mounted, except while a cast receiver plays it. */
 export function usePlaybackSession(target: StreamTarget, startSeconds: number): void {
   const store = useAppStore();
-  const isCasting = useAppSelector(state => selectCastStatus(state) === 'playing');
+  const isCasting = useAppSelector(selectIsCasting);
 
   useEffect(() => {
     const state = store.getState();

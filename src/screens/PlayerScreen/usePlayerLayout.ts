@@ -4,8 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { ARTWORK_ASPECT_RATIO, spacing } from '@/themes';
 
-const TABLET_MIN_SIDE = 600;
-
 /** For secondary text that shares the picture or its top bar with controls. */
 export const MAX_OVERLAY_FONT_SCALE = 1.3;
 
@@ -22,9 +20,8 @@ interface PlayerLayout {
 
 export function usePlayerLayout(): PlayerLayout {
   const { width, height } = useWindowDimensions();
-  const { hasLargeText } = useBreakpoint();
+  const { isTablet, hasLargeText } = useBreakpoint();
   const insets = useSafeAreaInsets();
-  const isTablet = Math.min(width, height) >= TABLET_MIN_SIDE;
   const margin = isTablet ? spacing.xl : spacing.md;
   return {
     isPortrait: height > width,

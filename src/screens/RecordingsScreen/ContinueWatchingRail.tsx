@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ProgrammeCard } from '@/components/ProgrammeCard';
 import { Rail } from '@/components/Rail';
 import { useRecordingArtwork } from '@/components/recording/useRecordingArtwork';
-import { useRecordingActions } from '@/hooks/useRecordingActions';
+import { useRecordingActions } from '@/hooks/recording/useRecordingActions';
 import { useAppSelector } from '@/hooks/useStore';
 import type { Recording } from '@/models/recording';
 import { selectIsOffline } from '@/store/connection/selectors';

@@ -12,6 +12,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { type RefreshControlProps, StyleSheet } from 'react-native';
 
+import { SEARCHABLE_LIST_PROPS } from '@/components/searchableListProps';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useListPadding } from '@/layouts/Screen';
@@ -30,9 +31,6 @@ import { RecordingRow } from './RecordingRow';
 import { SeriesRow } from './SeriesRow';
 import { SeriesRules } from './SeriesRules';
 import { useColumnCount } from './useColumnCount';
-
-/** By default the list scrolls to follow its first visible row when a filter changes the rows. */
-const FIXED_SCROLL_POSITION = { disabled: true };
 
 interface RecordingListProps {
   segment: RecordingSegment;
@@ -111,6 +109,7 @@ export function RecordingList({
   const isMessageCentred = items.length === 0 && filterText === '';
   return (
     <FlashList
+      {...SEARCHABLE_LIST_PROPS}
       ref={listRef}
       data={items}
       renderItem={renderItem}
@@ -118,7 +117,6 @@ export function RecordingList({
       getItemType={getItemType}
       numColumns={columnCount}
       overrideItemLayout={setItemSpan}
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
       ListHeaderComponent={
         <>
           {segment === 'upcoming' && <SeriesRules filterText={filterText} />}
@@ -132,8 +130,6 @@ export function RecordingList({
         <EmptySegment segment={segment} filterText={filterText} onClearFilter={onClearFilter} />
       }
       refreshControl={refreshControl}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[listPadding, isMessageCentred && styles.filling]}
     />
   );

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { useRecordingArtwork } from '@/components/recording/useRecordingArtwork';
 import { RecordingIndicator } from '@/components/RecordingIndicator';
 import { SelectableRow } from '@/components/SelectableRow';
-import { useRecordingActions } from '@/hooks/useRecordingActions';
+import { useRecordingActions } from '@/hooks/recording/useRecordingActions';
 import { useAppSelector } from '@/hooks/useStore';
 import { isPlayable, type Recording } from '@/models/recording';
 import type { RecordingRowContext } from '@/models/recordingSections';

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
-import { useSeriesRuleDeletion } from '@/hooks/useSeriesRuleDeletion';
+import { useSeriesRuleDeletion } from '@/hooks/recording/useSeriesRuleDeletion';
 import { useAppSelector } from '@/hooks/useStore';
 import { countScheduledByRule, type SeriesRule } from '@/models/recording';
 import { selectChannel } from '@/store/channels/selectors';

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -9,12 +8,15 @@ import { NoPermissionState } from '@/components/NoPermissionState';
 import { PaneSkeleton } from '@/components/programme/PaneSkeleton';
 import { RecordingDetails } from '@/components/recording/RecordingDetails';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useFocusActions } from '@/hooks/useFocusActions';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useStore';
+import { useTextSearch } from '@/hooks/useTextSearch';
 import { Screen, useListPadding } from '@/layouts/Screen';
 import { ScrollingContent } from '@/layouts/ScrollingContent';
 import { SplitView } from '@/layouts/SplitView';
 import { TabHeader } from '@/layouts/TabHeader';
+import { createRecordingSearch } from '@/models/recordingSearch';
 import type { RecordingSegment } from '@/models/recordingSections';
 import {
   selectRecordingList,
@@ -34,22 +36,15 @@ import { RecordingList } from './RecordingList';
 import { RecordingListSkeleton } from './RecordingListSkeleton';
 import { RecordingsHeader } from './RecordingsHeader';
 import { SegmentTabs } from './SegmentTabs';
-import { useFilteredSegments } from './useFilteredSegments';
 
 export function RecordingsScreen(): ReactNode {
   const { t } = useTranslation(['recordings', 'navigation']);
-  const dispatch = useAppDispatch();
   // The rights are unknown until the first connection.
   const isForbidden = useAppSelector(
     state => selectActiveServer(state)?.info?.rights.canRecord === false,
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      dispatch(recordingsScreenFocused());
-      return () => dispatch(recordingsScreenBlurred());
-    }, [dispatch]),
-  );
+  useFocusActions(recordingsScreenFocused, recordingsScreenBlurred);
 
   if (!isForbidden) {
     return <RecordingBrowser />;
@@ -85,7 +80,10 @@ function RecordingBrowser(): ReactNode {
   const activeSegment = segment ?? defaultSegment;
   const grouping = useAppSelector(state => selectSettings(state).recordingGrouping ?? 'date');
   const [filterText, setFilterText] = useState('');
-  const segments = useFilteredSegments(filterText);
+  const query = useDeferredValue(filterText).trim();
+  const allSegments = useAppSelector(selectRecordingSegments);
+  const segments =
+    useTextSearch(createRecordingSearch, allSegments, query || undefined) ?? allSegments;
   const recordings = segments[activeSegment];
 
   const [selectedUuid, setSelectedUuid] = useState<string>();

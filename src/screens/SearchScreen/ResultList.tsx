@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Notice } from '@/components/Notice';
+import { SEARCHABLE_LIST_PROPS } from '@/components/searchableListProps';
 import { SectionLabel } from '@/components/SectionLabel';
 import { MAX_RESULT_COUNT } from '@/configs/search';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -17,13 +18,11 @@ import type { EventQueryResult } from '@/models/eventQuery';
 import { selectNowSeconds } from '@/store/lifecycle/selectors';
 import { sizes, spacing } from '@/themes';
 
+import { insertHeadings } from '@/utils/insertHeadings';
 import { ResultRow } from './ResultRow';
 
 /** A string is the heading of the events that follow it. */
 type ResultItem = string | EpgEvent;
-
-/** FlashList would otherwise keep a row of the previous search in position. */
-const NO_POSITION_ANCHOR = { disabled: true };
 
 interface ResultListProps extends Pick<Refresh, 'refreshControl'> {
   header: ReactNode;
@@ -57,6 +56,7 @@ export function ResultList({
   const summaryKey = result.isFromCache ? 'cachedCount' : result.isTruncated ? 'cap' : 'count';
   return (
     <FlashList
+      {...SEARCHABLE_LIST_PROPS}
       ref={listRef}
       data={items}
       keyExtractor={item => (typeof item === 'string' ? item : String(item.eventId))}
@@ -91,10 +91,7 @@ export function ResultList({
           />
         ) : null
       }
-      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
       refreshControl={refreshControl}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={listPadding}
     />
   );
@@ -107,15 +104,13 @@ function useResultItems(events: EpgEvent[]): ResultItem[] {
   const runningCount = useAppSelector(
     state => events.filter(event => isRunning(event, selectNowSeconds(state))).length,
   );
-  return useMemo(() => {
-    const headings = events.map((event, index) =>
-      index < runningCount ? t('onNow.title') : formatDay(event.start),
-    );
-    return events.flatMap((event, index) => {
-      const heading = headings[index];
-      return heading && heading !== headings[index - 1] ? [heading, event] : [event];
-    });
-  }, [events, formatDay, runningCount, t]);
+  return useMemo(
+    () =>
+      insertHeadings(events, (event, index) =>
+        index < runningCount ? t('onNow.title') : formatDay(event.start),
+      ),
+    [events, formatDay, runningCount, t],
+  );
 }
 
 const styles = StyleSheet.create({

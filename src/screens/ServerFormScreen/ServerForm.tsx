@@ -21,11 +21,12 @@ const PROTOCOL_OPTIONS: { value: ServerProtocol; title: string }[] = [
 
 export function ServerForm({ server, password }: { server?: Server; password: string }): ReactNode {
   const { t } = useTranslation(['servers', 'common']);
-  const { form, testResult, pendingAction, applyAddress, test, save } = useServerForm(
+  const { form, testResult, pendingAction, applyAddress, testLogin, saveForm } = useServerForm(
     server,
     password,
   );
   const { control, setFocus } = form;
+  const leadingFieldProps = { control, enterKeyHint: 'next', submitBehavior: 'submit' } as const;
   const isUnsupported =
     testResult?.status === 'failed' && testResult.failure.kind === 'unsupportedVersion';
 
@@ -35,7 +36,7 @@ export function ServerForm({ server, password }: { server?: Server; password: st
         title={t('common:test')}
         isPending={pendingAction === 'test'}
         disabled={pendingAction === 'save'}
-        onPress={test}
+        onPress={testLogin}
         style={styles.half}
       />
       <Button
@@ -43,7 +44,7 @@ export function ServerForm({ server, password }: { server?: Server; password: st
         variant="primary"
         isPending={pendingAction === 'save'}
         disabled={pendingAction === 'test' || isUnsupported}
-        onPress={save}
+        onPress={saveForm}
         style={styles.half}
       />
     </View>
@@ -56,22 +57,18 @@ export function ServerForm({ server, password }: { server?: Server; password: st
       buttons={buttons}
     >
       <FormField
-        control={control}
+        {...leadingFieldProps}
         name="name"
         label={t('form.name')}
         autoCapitalize="sentences"
-        enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('host')}
       />
       <FormField
-        control={control}
+        {...leadingFieldProps}
         name="host"
         label={t('form.host')}
         help={t('form.hostHelp')}
         inputMode="url"
-        enterKeyHint="next"
-        submitBehavior="submit"
         onBlur={applyAddress}
         onSubmitEditing={() => setFocus('username')}
       />
@@ -99,12 +96,10 @@ export function ServerForm({ server, password }: { server?: Server; password: st
         />
       </View>
       <FormField
-        control={control}
+        {...leadingFieldProps}
         name="username"
         label={t('form.username')}
         autoComplete="username"
-        enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
       <FormField
@@ -114,7 +109,7 @@ export function ServerForm({ server, password }: { server?: Server; password: st
         isPassword
         autoComplete="current-password"
         enterKeyHint="go"
-        onSubmitEditing={test}
+        onSubmitEditing={testLogin}
       />
       <AdvancedFields
         control={control}

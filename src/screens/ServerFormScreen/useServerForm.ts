@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
 import { useDialogs } from '@/components/dialogs/DialogProvider';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { useFormExit } from '@/hooks/useFormExit';
 import { useSagaCommand } from '@/hooks/useSagaCommand';
 import { useAppSelector } from '@/hooks/useStore';
 import { isConnectionFailure } from '@/models/failure';
@@ -49,8 +49,8 @@ interface ServerFormController {
   testResult: CommandResult<ServerTestResult> | undefined;
   pendingAction: 'test' | 'save' | undefined;
   applyAddress(): void;
-  test(): void;
-  save(): void;
+  testLogin(): void;
+  saveForm(): void;
 }
 
 export function useServerForm(server: Server | undefined, password: string): ServerFormController {
@@ -67,7 +67,7 @@ export function useServerForm(server: Server | undefined, password: string): Ser
   const saveCommand = useSagaCommand(saveServer, { scope: 'device' });
   const [lastAction, setLastAction] = useState<'test' | 'save'>();
   const [lastTest, setLastTest] = useState(() => ({ loginKey, result: getKnownResult(server) }));
-  const closeForm = useCloseAfterSave(form.formState.isDirty);
+  const { closeAfterSave } = useFormExit(form.formState.isDirty, useCloseForm());
   const isPending = testCommand.isPending || saveCommand.isPending;
 
   function applyAddress(): void {
@@ -93,7 +93,7 @@ export function useServerForm(server: Server | undefined, password: string): Ser
     const isUnreachable = result.status === 'failed' && isConnectionFailure(result.failure);
     const shouldSave = info !== undefined || (isUnreachable && (await confirmOfflineSave(draft)));
     if (shouldSave && (await saveCommand.run(draft, info, server?.id)).status === 'succeeded') {
-      closeForm();
+      closeAfterSave();
     }
   }
 
@@ -105,7 +105,7 @@ export function useServerForm(server: Server | undefined, password: string): Ser
     });
   }
 
-  function submit(action: 'test' | 'save'): void {
+  function submitForm(action: 'test' | 'save'): void {
     setLastAction(action);
     applyAddress();
     void form.handleSubmit<unknown>(action === 'test' ? runTest : testAndSave)();
@@ -116,8 +116,8 @@ export function useServerForm(server: Server | undefined, password: string): Ser
     testResult: lastTest.loginKey === loginKey && !isPending ? lastTest.result : undefined,
     pendingAction: isPending ? lastAction : undefined,
     applyAddress,
-    test: () => submit('test'),
-    save: () => submit('save'),
+    testLogin: () => submitForm('test'),
+    saveForm: () => submitForm('save'),
   };
 }
 
@@ -128,21 +128,10 @@ function getKnownResult(server: Server | undefined): CommandResult<ServerTestRes
     : undefined;
 }
 
-/** Returns a function that closes the form without the discard confirmation. */
-function useCloseAfterSave(isDirty: boolean): () => void {
+/** The first server has no screen to return to, so its form is replaced by the main screens. */
+function useCloseForm(): () => void {
   const navigation = useNavigation();
   const activeServerId = useAppSelector(selectActiveServerId);
   const [isFirstServer] = useState(activeServerId === undefined);
-  const [isSaved, setIsSaved] = useState(false);
-  useDiscardConfirmation(isDirty && !isSaved);
-
-  useEffect(() => {
-    if (isSaved && isFirstServer) {
-      navigation.reset({ routes: [{ name: 'Main' }] });
-    } else if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isFirstServer, isSaved, navigation]);
-
-  return () => setIsSaved(true);
+  return isFirstServer ? () => navigation.reset({ routes: [{ name: 'Main' }] }) : navigation.goBack;
 }

@@ -62,6 +62,10 @@ export function selectCastStatus(state: RootState): CastSession['status'] | unde
   return session && target && isSameSource(session.target, target) ? session.status : undefined;
 }
 
+export function selectIsCasting(state: RootState): boolean {
+  return selectCastStatus(state) === 'playing';
+}
+
 /** Falls back to the expected length of the recording while the engine reports no duration. */
 export function selectDurationSeconds(state: RootState): number {
   const { target, positionSeconds = 0, durationSeconds } = state.playback ?? {};

@@ -11,11 +11,11 @@ import { selectCanRecord } from '@/store/servers/selectors';
 import { formatTitle } from '@/utils/formatters';
 import { joinDetails } from '@/utils/text';
 
-import { useFormatters } from './useFormatters';
+import { useFormatters } from '../useFormatters';
 import { useOverlapCheck } from './useOverlapCheck';
 import { useRecordingRemoval } from './useRecordingRemoval';
-import { useSagaCommand } from './useSagaCommand';
-import { useAppSelector } from './useStore';
+import { useSagaCommand } from '../useSagaCommand';
+import { useAppSelector } from '../useStore';
 
 export interface RecordingControl {
   /** Scheduled or running. */

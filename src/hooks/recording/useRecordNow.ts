@@ -15,11 +15,11 @@ import { joinDetails } from '@/utils/text';
 import { getNowSeconds } from '@/utils/time';
 
 import { type RecordingControl, useEventRecording } from './useEventRecording';
-import { useFormatters } from './useFormatters';
+import { useFormatters } from '../useFormatters';
 import { useOverlapCheck } from './useOverlapCheck';
 import { useRecordingRemoval } from './useRecordingRemoval';
-import { useSagaCommand } from './useSagaCommand';
-import { useAppSelector } from './useStore';
+import { useSagaCommand } from '../useSagaCommand';
+import { useAppSelector } from '../useStore';
 
 /** Records the current event of `channel`, which the caller keeps loaded, or a chosen duration. */
 export function useRecordNow(channel: Channel): RecordingControl {

@@ -6,8 +6,8 @@ import type { Recording } from '@/models/recording';
 import { cancelRecording, deleteRecording, stopRecording } from '@/store/recordings/commands';
 import { formatTitle } from '@/utils/formatters';
 
-import { useFormatters } from './useFormatters';
-import { useSagaCommand } from './useSagaCommand';
+import { useFormatters } from '../useFormatters';
+import { useSagaCommand } from '../useSagaCommand';
 
 type RemovalKind = 'cancel' | 'stop' | 'delete';
 

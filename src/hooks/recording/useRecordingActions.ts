@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { StreamTarget } from '@/models/stream';
 import { watchStateChanged } from '@/store/recordings/slice';
 
-import { useAppDispatch } from './useStore';
+import { useAppDispatch } from '../useStore';
 
 interface RecordingActions {
   /** Without `startSeconds`, the player offers to resume a partly watched recording. */

@@ -6,7 +6,7 @@ import type { SeriesRule } from '@/models/recording';
 import { countScheduledRecordings, deleteSeriesRule } from '@/store/recordings/commands';
 import { formatTitle } from '@/utils/formatters';
 
-import { useSagaCommand } from './useSagaCommand';
+import { useSagaCommand } from '../useSagaCommand';
 
 interface SeriesRuleDeletion {
   /** Asks for confirmation first. */

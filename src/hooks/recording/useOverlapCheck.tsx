@@ -4,7 +4,7 @@ import type { EpgEvent } from '@/models/epgEvent';
 import type { PlannedRecording } from '@/models/recording';
 import { checkOverlaps } from '@/store/recordings/checkOverlaps';
 
-import { useSagaCommand } from './useSagaCommand';
+import { useSagaCommand } from '../useSagaCommand';
 
 interface OverlapPrompt {
   /**
