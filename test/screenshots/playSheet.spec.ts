@@ -3,11 +3,12 @@ import type { Page } from '@playwright/test';
 import { defineScenario } from './support/defineScenario';
 import { lengthenNames } from './support/lengthenNames';
 
-const LONG_PRESS_MS = 800;
-
+/** Holds the button until the sheet opens, because a busy page misses a long press of fixed length. */
 async function openChannelSheet(page: Page, name = /^1\s+Meridian One/): Promise<void> {
-  await page.getByRole('button', { name }).first().click({ delay: LONG_PRESS_MS });
+  await page.getByRole('button', { name }).first().hover();
+  await page.mouse.down();
   await page.getByRole('button', { name: 'Watch here' }).waitFor();
+  await page.mouse.up();
 }
 
 async function pressTarget(page: Page, name: string): Promise<void> {

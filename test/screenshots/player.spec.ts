@@ -141,6 +141,7 @@ defineScenario('mux', {}, async ({ page }) => {
 defineScenario('offline', {}, async ({ page, server }) => {
   await showChannel(page, 'Terra');
   await clickButton(page, 'Pause');
+  await expect.poll(() => server.openStreamCount).toBe(0);
   server.configure({ isOff: true });
   await clickButton(page, 'Play');
   await expect(page.getByRole('button', { name: 'Open in another player' })).toBeVisible();

@@ -209,7 +209,8 @@ defineScenario('detail gone', {}, async ({ page, server }) => {
 defineScenario('detail offline', {}, async ({ page, server }) => {
   await openDetail(page, 'Finished', 'The Old Forest');
   server.configure({ isOff: true });
-  await press(page, 'Mark as watched');
+  // A background request can detect the outage first, which disables the button.
+  await page.getByRole('button', { name: 'Mark as watched' }).click({ force: true });
   await page.getByRole('button', { name: 'Delete', disabled: true }).waitFor();
 });
 

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { BANNER_ASPECT_RATIO } from '@/components/programme/ProgrammeLayout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import { useListPadding } from '@/layouts/Screen';
@@ -82,7 +83,7 @@ function Fact({ title, value }: { title: string; value: string | undefined }): R
 
 const styles = StyleSheet.create({
   banner: {
-    height: 220,
+    aspectRatio: BANNER_ASPECT_RATIO,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

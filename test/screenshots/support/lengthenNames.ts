@@ -12,7 +12,7 @@ export function lengthenNames(data: StandInData): StandInData {
     inputs: data.inputs.map(lengthenName),
     events: data.events.map(lengthenTitle),
     recordings: data.recordings.map(lengthenTitle),
-    seriesRules: data.seriesRules.map(lengthenTitle),
+    seriesRules: data.seriesRules.map(rule => ({ ...rule, title: `^${rule.name}${LONG_SUFFIX}$` })),
   };
 }
 
