@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { ConnectionStatus } from '@/models/server';
 import type { ColorName } from '@/themes';
 
-import { Dot } from './RecordingIndicator';
+import { Dot } from './Dot';
 
 const STATUS_COLORS: Record<ConnectionStatus, ColorName> = {
   ok: 'success',

@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useBreakpoint } from '@/hooks/useBreakpoint';
-import { type Failure, isConnectionFailure } from '@/models/failure';
 import { colors, sizes, spacing } from '@/themes';
-import { describeFailure } from '@/utils/describeFailure';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -40,23 +37,6 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       ) : null}
       {action && <Button style={styles.action} {...action} />}
     </View>
-  );
-}
-
-interface FailureStateProps {
-  failure: Failure;
-  isRetrying?: boolean;
-  onRetry: () => void;
-}
-
-export function FailureState({ failure, isRetrying, onRetry }: FailureStateProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon={isConnectionFailure(failure) ? 'wifi-off' : 'circle-alert'}
-      {...describeFailure(failure)}
-      action={{ title: t('retry'), icon: 'rotate-cw', isPending: isRetrying, onPress: onRetry }}
-    />
   );
 }
 

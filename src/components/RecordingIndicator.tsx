@@ -1,20 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { RecordingStatus } from '@/models/recording';
-import { type ColorName, colors } from '@/themes';
 
 import { Badge } from './Badge';
+import { Dot } from './Dot';
 import { Icon } from './Icon';
 
 /** Nothing is drawn unless `status` is `scheduled` or `recording`. */
 interface RecordingStatusProps {
   status: RecordingStatus | undefined;
-}
-
-export function Dot({ color = 'record' }: { color?: ColorName }): ReactNode {
-  return <View style={[styles.dot, { backgroundColor: colors[color] }]} />;
 }
 
 /** A red dot or a red clock. */
@@ -37,7 +33,3 @@ export function RecordingBadge({ status }: RecordingStatusProps): ReactNode {
   }
   return <Badge title={t(status)} tone={status === 'recording' ? 'live' : 'scheduled'} />;
 }
-
-const styles = StyleSheet.create({
-  dot: { width: 8, height: 8, borderRadius: 4 },
-});

@@ -1,6 +1,6 @@
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 
-import { FailureState } from '@/components/EmptyState';
+import { FailureState } from '@/components/FailureState';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { useSagaCommand } from '@/hooks/useSagaCommand';
 import type { CommandResult } from '@/store/commands';

@@ -1,4 +1,5 @@
 import { clampValue } from '@/utils/clampValue';
+
 import type { SignalMeasurement } from './serverStatus';
 
 export type SignalQuality = 'good' | 'fair' | 'poor';

@@ -25,6 +25,11 @@ export interface CachedListState<Item> {
   failure?: Failure;
 }
 
+/** True until the first load has succeeded or failed. */
+export function isFirstLoadPending({ fetchTime, failure }: CachedListState<unknown>): boolean {
+  return fetchTime === undefined && failure === undefined;
+}
+
 /** A list from the server that is mirrored in the database. */
 export interface CachedList<Item> {
   reducer: Reducer<CachedListState<Item>>;

@@ -70,6 +70,9 @@ export const sizes = {
 
 export const ARTWORK_ASPECT_RATIO = 16 / 9;
 
+/** Of the artwork that leads a list row. */
+export const THUMBNAIL_SIZE = { width: 112, height: 63 };
+
 export const opacities = { pressed: 0.6, disabled: 0.35 } as const;
 
 export const fontFamilies = {

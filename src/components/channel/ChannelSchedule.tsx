@@ -22,7 +22,8 @@ import { spacing } from '@/themes';
 import { insertHeadings } from '@/utils/insertHeadings';
 
 import { ConnectionBanner } from '../ConnectionBanner';
-import { EmptyState, FailureState } from '../EmptyState';
+import { EmptyState } from '../EmptyState';
+import { FailureState } from '../FailureState';
 import { SectionLabel } from '../SectionLabel';
 import { SkeletonRows } from '../SkeletonRows';
 import { ChannelHero } from './ChannelHero';

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, FailureState } from '@/components/EmptyState';
+import { EmptyState } from '@/components/EmptyState';
+import { FailureState } from '@/components/FailureState';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectChannelList } from '@/store/channels/selectors';
 import { ALL_CHANNELS, channelFilterChanged } from '@/store/channels/slice';
@@ -21,7 +22,7 @@ export function EmptyChannelList({
   onClearSearch,
   onRefresh,
 }: EmptyChannelListProps): ReactNode {
-  const { t } = useTranslation('channels');
+  const { t } = useTranslation(['channels', 'common']);
   const dispatch = useAppDispatch();
   const { items, fetchTime, isRefreshing, failure } = useAppSelector(selectChannelList);
 
@@ -39,7 +40,7 @@ export function EmptyChannelList({
         title={t('empty.title')}
         message={t('empty.message')}
         action={{
-          title: t('refresh'),
+          title: t('common:refresh'),
           icon: 'rotate-cw',
           isPending: isRefreshing,
           onPress: onRefresh,

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsOffline } from '@/store/connection/selectors';
+
 import { Button, type ButtonProps } from '../Button';
 
 interface WatchButtonProps extends Pick<ButtonProps, 'style'> {

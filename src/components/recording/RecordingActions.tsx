@@ -19,7 +19,7 @@ interface RecordingActionsProps {
 }
 
 export function RecordingActions({ recording, onRemoved }: RecordingActionsProps): ReactNode {
-  const { t } = useTranslation('recordings');
+  const { t } = useTranslation(['recordings', 'common']);
   const { play, openPlaySheet } = useRecordingActions(recording.uuid);
   const { remove, isPending } = useRecordingRemoval(onRemoved);
   const watchState = useAppSelector(state => selectWatchState(state, recording.uuid));
@@ -33,7 +33,7 @@ export function RecordingActions({ recording, onRemoved }: RecordingActionsProps
         <Button
           title={
             canResume
-              ? t('play.resumeFrom', { position: formatPosition(watchState.positionSeconds) })
+              ? t('common:resumeFrom', { position: formatPosition(watchState.positionSeconds) })
               : t('play.action')
           }
           icon="play"
@@ -44,7 +44,7 @@ export function RecordingActions({ recording, onRemoved }: RecordingActionsProps
       )}
       {canResume && (
         <Button
-          title={t('play.startOver')}
+          title={t('common:startOver')}
           icon="rotate-ccw"
           onPress={() => play(0)}
           {...buttonProps}

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { RecordingControl } from '@/hooks/recording/useEventRecording';
 
 import { Button, type ButtonProps } from '../Button';
+import { Dot } from '../Dot';
 import { Icon } from '../Icon';
-import { Dot } from '../RecordingIndicator';
 
 export type RecordButtonAppearance = Pick<ButtonProps, 'isSmall' | 'style'>;
 

@@ -64,16 +64,16 @@ export const EventCell = memo(function EventCell({
   ];
   const titleColor = phase === 'ended' ? 'textMuted' : 'text';
   const lineStyle = [styles.line, isRunning && !isSelected && styles.timeLineMask];
-  const watch = (): void => watchChannel(event.channelUuid);
+  const watchEventChannel = (): void => watchChannel(event.channelUuid);
 
   return (
     <Touchable
       label={labelParts.filter(Boolean).join(', ')}
       aria-selected={isSelected}
       onPress={() => onEventPress(event)}
-      onLongPress={isRunning ? watch : undefined}
+      onLongPress={isRunning ? watchEventChannel : undefined}
       accessibilityActions={isRunning ? [{ name: 'watch', label: t('watch') }] : []}
-      onAccessibilityAction={watch}
+      onAccessibilityAction={watchEventChannel}
       unstable_pressDelay={PRESS_DELAY_MS}
       hitSlop={{ left: hitSlopLeft, right: hitSlopRight }}
       style={[

@@ -6,8 +6,8 @@ import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectGuideStop } from '@/store/guide/selectors';
 import { selectNowSeconds } from '@/store/lifecycle/selectors';
-
 import { clampValue } from '@/utils/clampValue';
+
 import { calculateMetrics, type GuideGeometry } from './geometry';
 import { getTimelineStart } from './timeline';
 

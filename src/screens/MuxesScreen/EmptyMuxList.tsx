@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, FailureState } from '@/components/EmptyState';
+import { EmptyState } from '@/components/EmptyState';
+import { FailureState } from '@/components/FailureState';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectMuxList } from '@/store/muxes/selectors';
@@ -14,7 +15,7 @@ interface EmptyMuxListProps {
 }
 
 export function EmptyMuxList({ onClearSearch, onRefresh }: EmptyMuxListProps): ReactNode {
-  const { t } = useTranslation('muxes');
+  const { t } = useTranslation(['muxes', 'common']);
   const { items, fetchTime, isRefreshing, failure } = useAppSelector(selectMuxList);
   if (fetchTime === undefined) {
     return failure ? (
@@ -39,7 +40,7 @@ export function EmptyMuxList({ onClearSearch, onRefresh }: EmptyMuxListProps): R
       title={t('empty.title')}
       message={t('empty.message')}
       action={{
-        title: t('empty.refresh'),
+        title: t('common:refresh'),
         icon: 'rotate-cw',
         isPending: isRefreshing,
         onPress: onRefresh,

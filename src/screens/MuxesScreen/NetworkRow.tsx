@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { ExpandChevron } from '@/components/ExpandChevron';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import type { MuxNetwork } from '@/models/muxNetwork';
@@ -52,7 +53,7 @@ export const NetworkRow = memo(function NetworkRow({
           {caption}
         </AppText>
       </View>
-      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="textMuted" />
+      <ExpandChevron isExpanded={isExpanded} />
     </Touchable>
   );
 });

@@ -14,6 +14,7 @@ import { DetailHeader } from '@/layouts/DetailHeader';
 import { Screen } from '@/layouts/Screen';
 import { ScrollingContent } from '@/layouts/ScrollingContent';
 import { SplitView } from '@/layouts/SplitView';
+import { isFirstLoadPending } from '@/store/cachedList';
 import { selectCanBrowseMuxes, selectMux, selectMuxList } from '@/store/muxes/selectors';
 import { muxesClosed, muxesOpened, muxesRefreshRequested } from '@/store/muxes/slice';
 import { colors, spacing } from '@/themes';
@@ -71,7 +72,7 @@ function MuxBrowser(): ReactNode {
   );
 
   const hasData = fetchTime !== undefined;
-  const isLoading = !hasData && !failure;
+  const isLoading = useAppSelector(state => isFirstLoadPending(selectMuxList(state)));
   const detail = selectedMux && <MuxDetail mux={selectedMux} onPlay={playMux} />;
   return (
     <SplitView

@@ -14,7 +14,7 @@ interface WatchButtonsProps {
 }
 
 export function WatchButtons({ resumeSeconds, onWatch }: WatchButtonsProps): ReactNode {
-  const { t } = useTranslation('playSheet');
+  const { t } = useTranslation(['playSheet', 'common']);
   const isOffline = useAppSelector(selectIsOffline);
   return (
     <View style={styles.buttons}>
@@ -22,7 +22,9 @@ export function WatchButtons({ resumeSeconds, onWatch }: WatchButtonsProps): Rea
         variant="primary"
         icon="play"
         title={
-          resumeSeconds ? t('resume', { position: formatPosition(resumeSeconds) }) : t('watchHere')
+          resumeSeconds
+            ? t('common:resumeFrom', { position: formatPosition(resumeSeconds) })
+            : t('watchHere')
         }
         disabled={isOffline}
         onPress={() => onWatch(resumeSeconds)}
@@ -31,7 +33,7 @@ export function WatchButtons({ resumeSeconds, onWatch }: WatchButtonsProps): Rea
       {resumeSeconds !== undefined && (
         <Button
           icon="rotate-ccw"
-          title={t('startOver')}
+          title={t('common:startOver')}
           disabled={isOffline}
           onPress={() => onWatch(0)}
           style={styles.button}

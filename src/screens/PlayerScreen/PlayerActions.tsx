@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/Button';
 import { useDialogs } from '@/components/dialogs/DialogProvider';
-import { Dot } from '@/components/RecordingIndicator';
+import { Dot } from '@/components/Dot';
 import { useRecordNow } from '@/hooks/recording/useRecordNow';
 import type { Channel } from '@/models/channel';
 import { isStreamOpen } from '@/store/playback/playbackState';

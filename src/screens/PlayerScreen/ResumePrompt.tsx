@@ -27,7 +27,7 @@ interface ResumePromptProps {
 }
 
 export function ResumePrompt({ target, resumeSeconds, onChoose }: ResumePromptProps): ReactNode {
-  const { t } = useTranslation('player');
+  const { t } = useTranslation(['player', 'common']);
   const navigation = useNavigation();
   const { overlayPadding, isPortrait, isTablet, isDense } = usePlayerLayout();
   const { title, origin, recording } = usePlayerSubject(target);
@@ -65,14 +65,14 @@ export function ResumePrompt({ target, resumeSeconds, onChoose }: ResumePromptPr
           )}
           <View style={styles.actions}>
             <Button
-              title={t('resume.resume', { position: formatPosition(resumeSeconds) })}
+              title={t('common:resumeFrom', { position: formatPosition(resumeSeconds) })}
               icon="play"
               variant="primary"
               onPress={() => onChoose(resumeSeconds)}
               style={styles.action}
             />
             <Button
-              title={t('resume.startOver')}
+              title={t('common:startOver')}
               icon="rotate-ccw"
               onPress={() => onChoose(0)}
               style={styles.action}

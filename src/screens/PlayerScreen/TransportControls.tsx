@@ -12,8 +12,8 @@ import { isIdle } from '@/store/playback/playbackState';
 import { selectAdjacentChannel, selectDurationSeconds } from '@/store/playback/selectors';
 import { playbackActions } from '@/store/playback/slice';
 import { colors } from '@/themes';
-
 import { clampValue } from '@/utils/clampValue';
+
 import { usePlayer } from './PlayerContext';
 import { usePlayerLayout } from './usePlayerLayout';
 

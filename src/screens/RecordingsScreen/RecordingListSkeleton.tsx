@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SkeletonBlock, SkeletonRows } from '@/components/SkeletonRows';
 import type { RecordingGrouping } from '@/models/recordingSections';
-import { sizes, spacing } from '@/themes';
+import { sizes, spacing, THUMBNAIL_SIZE } from '@/themes';
 
-import { ROW_HEIGHT, THUMBNAIL_SIZE } from './RowFrame';
+import { ROW_HEIGHT } from './RowFrame';
 import { useColumnCount } from './useColumnCount';
 
 export function RecordingListSkeleton({ grouping }: { grouping: RecordingGrouping }): ReactNode {

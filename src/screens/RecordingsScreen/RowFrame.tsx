@@ -5,10 +5,9 @@ import { AppText } from '@/components/AppText';
 import { Artwork, type ArtworkProps } from '@/components/Artwork';
 import { Touchable, type TouchableProps } from '@/components/Touchable';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
-import { type ColorName, sizes, spacing } from '@/themes';
+import { type ColorName, sizes, spacing, THUMBNAIL_SIZE } from '@/themes';
 
 export const ROW_HEIGHT = 84;
-export const THUMBNAIL_SIZE = { width: 112, height: 63 };
 
 /** The last line of a row. Only `status` has `statusColor`. */
 export interface StatusLine {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/Icon';
+import { ExpandChevron } from '@/components/ExpandChevron';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import { getWatchStatus, type Recording } from '@/models/recording';
@@ -47,9 +47,7 @@ export function SeriesRow({ recordings, isExpanded, onPress }: SeriesRowProps): 
       artwork={{ programme: newest, channel: channel ?? { name: newest.channelName } }}
       title={title}
       caption={joinDetails(countText, formatBytes(totalBytes))}
-      trailing={
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="textMuted" />
-      }
+      trailing={<ExpandChevron isExpanded={isExpanded} />}
       statusLine={
         newCount > 0
           ? { status: t('series.newCount', { count: newCount }), statusColor: 'accent' }

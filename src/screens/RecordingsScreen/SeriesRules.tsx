@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { ExpandChevron } from '@/components/ExpandChevron';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { useSeriesRuleDeletion } from '@/hooks/recording/useSeriesRuleDeletion';
@@ -38,7 +38,7 @@ export function SeriesRules({ filterText }: { filterText: string }): ReactNode {
         trailing={
           <View style={styles.count}>
             <AppText color="textMuted">{rules.length}</AppText>
-            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="textMuted" />
+            <ExpandChevron isExpanded={isExpanded} />
           </View>
         }
       />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { FailureState } from '@/components/EmptyState';
+import { FailureState } from '@/components/FailureState';
 import { NoPermissionState } from '@/components/NoPermissionState';
 import { PaneSkeleton } from '@/components/programme/PaneSkeleton';
 import { RecordingDetails } from '@/components/recording/RecordingDetails';
@@ -18,6 +18,7 @@ import { SplitView } from '@/layouts/SplitView';
 import { TabHeader } from '@/layouts/TabHeader';
 import { createRecordingSearch } from '@/models/recordingSearch';
 import type { RecordingSegment } from '@/models/recordingSections';
+import { isFirstLoadPending } from '@/store/cachedList';
 import {
   selectRecordingList,
   selectRecordingSegments,
@@ -70,7 +71,7 @@ function RecordingBrowser(): ReactNode {
   const { refresh, refreshControl } = useRefreshControl(isRefreshing, [recordingsRefreshRequested]);
   const ruleFailure = useAppSelector(state => selectSeriesRuleList(state).failure);
   const isLoaded = fetchTime !== undefined;
-  const isLoading = !isLoaded && !failure;
+  const isLoading = useAppSelector(state => isFirstLoadPending(selectRecordingList(state)));
 
   const defaultSegment = useAppSelector(selectDefaultSegment);
   const [segment, setSegment] = useState<RecordingSegment>();

@@ -6,7 +6,8 @@ import { shallowEqual } from 'react-redux';
 
 import { AppText } from '@/components/AppText';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { EmptyState, FailureState } from '@/components/EmptyState';
+import { EmptyState } from '@/components/EmptyState';
+import { FailureState } from '@/components/FailureState';
 import { Rail } from '@/components/Rail';
 import { useEventQuery } from '@/hooks/useEventQuery';
 import { useAppSelector } from '@/hooks/useStore';
@@ -32,7 +33,7 @@ interface OnNowProps {
 
 /** Rails of the running events, by genre. */
 export function OnNow({ header, hasBanner = true }: OnNowProps): ReactNode {
-  const { t } = useTranslation(['search', 'common', 'channels']);
+  const { t } = useTranslation(['search', 'common']);
   const listPadding = useListPadding();
   const listRef = useRef<FlatList<GenreGroup>>(null);
   useScrollToTop(listRef);
@@ -61,7 +62,7 @@ export function OnNow({ header, hasBanner = true }: OnNowProps): ReactNode {
         title={t('onNow.emptyTitle')}
         message={message}
         action={{
-          title: t('channels:refresh'),
+          title: t('common:refresh'),
           icon: 'rotate-cw',
           isPending: isLoading,
           onPress: refresh,

@@ -17,8 +17,8 @@ import { type EpgEvent, isRunning } from '@/models/epgEvent';
 import type { EventQueryResult } from '@/models/eventQuery';
 import { selectNowSeconds } from '@/store/lifecycle/selectors';
 import { sizes, spacing } from '@/themes';
-
 import { insertHeadings } from '@/utils/insertHeadings';
+
 import { ResultRow } from './ResultRow';
 
 /** A string is the heading of the events that follow it. */

@@ -15,14 +15,13 @@ import { createExcerpt, splitAtMatch } from '@/models/searchText';
 import { selectChannel } from '@/store/channels/selectors';
 import { selectNowSeconds } from '@/store/lifecycle/selectors';
 import { selectEventRecording } from '@/store/recordings/selectors';
-import { sizes, spacing } from '@/themes';
+import { sizes, spacing, THUMBNAIL_SIZE } from '@/themes';
 import { formatTitle } from '@/utils/formatters';
 import { joinDetails } from '@/utils/text';
 
 import { HighlightedText } from './HighlightedText';
 
 export const RESULT_ROW_HEIGHT = 80;
-export const THUMBNAIL_SIZE = { width: 112, height: 63 };
 
 interface ResultRowProps {
   event: EpgEvent;

@@ -4,16 +4,18 @@ import { ScrollView } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/Chip';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { EmptyState, FailureState } from '@/components/EmptyState';
+import { EmptyState } from '@/components/EmptyState';
+import { FailureState } from '@/components/FailureState';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import type { EventQueryStatus } from '@/hooks/useEventQuery';
 import { useAppSelector } from '@/hooks/useStore';
 import type { EpgEvent } from '@/models/epgEvent';
 import { selectIsOffline } from '@/store/connection/selectors';
 import { selectHasCapability } from '@/store/servers/selectors';
+import { THUMBNAIL_SIZE } from '@/themes';
 
 import { ResultList } from './ResultList';
-import { RESULT_ROW_HEIGHT, THUMBNAIL_SIZE } from './ResultRow';
+import { RESULT_ROW_HEIGHT } from './ResultRow';
 import type { SearchInput } from './useSearchInput';
 
 interface SearchResultsProps {

@@ -18,7 +18,7 @@ interface TestResultNoticeProps {
 }
 
 export function TestResultNotice({ result, control }: TestResultNoticeProps): ReactNode {
-  const { t } = useTranslation('servers');
+  const { t } = useTranslation(['servers', 'common']);
   const [protocol, port, streamPort] = useWatch({
     control,
     name: ['protocol', 'port', 'streamPort'],
@@ -29,7 +29,7 @@ export function TestResultNotice({ result, control }: TestResultNoticeProps): Re
   if (result.status === 'succeeded') {
     const { info, channelCount } = result.value;
     const message = joinDetails(
-      t('version', { version: info.version }),
+      t('common:serverVersion', { version: info.version }),
       t('test.channelCount', { count: channelCount }),
     );
     return <ResultNotice tone="success" title={t('test.connected')} message={message} />;

@@ -84,7 +84,7 @@ export function ServerRow({ server, isActive, onOpen, onEdit }: ServerRowProps):
             <View style={styles.line}>
               <ConnectionDot status={server.lastStatus} />
               <AppText variant="caption" color="textMuted" style={styles.shrinking}>
-                {joinDetails(status, info && t('version', { version: info.version }))}
+                {joinDetails(status, info && t('common:serverVersion', { version: info.version }))}
               </AppText>
             </View>
           </View>

@@ -10,7 +10,7 @@ import { joinDetails } from '@/utils/text';
 import { RowChevron } from './RowChevron';
 
 export function ServersSection(): ReactNode {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'common']);
   const navigation = useNavigation();
   const server = useAppSelector(selectActiveServer);
   const serverCount = useAppSelector(state => selectServers(state).length);
@@ -23,7 +23,7 @@ export function ServersSection(): ReactNode {
           title={server.name}
           caption={joinDetails(
             `${server.host}:${server.port}`,
-            server.info && t('servers.version', { version: server.info.version }),
+            server.info && t('common:serverVersion', { version: server.info.version }),
           )}
           trailing={<RowChevron />}
           onPress={() => navigation.navigate('ServerForm', { serverId: server.id })}

@@ -19,7 +19,7 @@ const SKELETON_HEIGHT = 91;
 
 /** The disk space where the server reports it, and the server's version. */
 export function ServerSummary(): ReactNode {
-  const { t } = useTranslation('status');
+  const { t } = useTranslation(['status', 'common']);
   const server = useAppSelector(selectActiveServer);
   const diskSpace = useAppSelector(selectDiskSpace);
   const isDiskSpacePending = useAppSelector(selectIsDiskSpacePending);
@@ -33,7 +33,7 @@ export function ServerSummary(): ReactNode {
   if (!server?.info) {
     return null;
   }
-  const version = t('summary.version', { version: server.info.version });
+  const version = t('common:serverVersion', { version: server.info.version });
   return (
     <View style={styles.card}>
       {diskSpace ? (

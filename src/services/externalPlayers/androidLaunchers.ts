@@ -1,6 +1,7 @@
 import { getApplicationIconAsync, startActivityAsync } from 'expo-intent-launcher';
 
 import { waitForTimeout } from '@/utils/promises';
+
 import type { ExternalStream } from './ExternalPlayers';
 import type { PlayerLauncher } from './PlayerLauncher';
 

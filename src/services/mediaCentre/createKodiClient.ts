@@ -2,8 +2,8 @@ import type { AxiosInstance } from 'axios';
 import { z } from 'zod';
 
 import type { MediaCentreLogin } from '@/models/mediaCentre';
-
 import { waitForTimeout } from '@/utils/promises';
+
 import { callKodiMethod } from './callKodiMethod';
 import type { MediaCentreClient } from './MediaCentreClient';
 import { MediaCentreError } from './MediaCentreError';

@@ -97,8 +97,6 @@ export interface ShareLink {
 export interface StreamClient {
   /** Empty without the `streamProfiles` capability. */
   getProfiles(signal?: AbortSignal): Promise<StreamProfile[]>;
-  /** The URL without any credentials. */
-  buildPlainUrl(target: StreamTarget): string;
   /** For a player that sends headers. The `Authorization` header has a valid nonce. */
   createHeaderRequest(target: StreamTarget, signal?: AbortSignal): Promise<StreamRequest>;
   /** For an in-app player that cannot send headers: a ticket, or `user:pass@` on 3.x. */

@@ -16,6 +16,7 @@ import {
 import { StyleSheet } from 'react-native';
 
 import { MS_PER_SECOND } from '@/configs/time';
+
 import type { VideoSurfaceProps } from './VideoEngine';
 import { convertVlcTracks, createVlcTrackSelection } from './vlcTracks';
 

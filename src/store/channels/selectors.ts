@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { Channel } from '@/models/channel';
 
-import type { CachedListState } from '../cachedList';
+import { type CachedListState, isFirstLoadPending } from '../cachedList';
 import type { RootState } from '../rootReducer';
 import { ALL_CHANNELS, type ChannelFilter } from './slice';
 
@@ -63,8 +63,6 @@ export const selectRecentChannels = createSelector(
   (channelsByUuid, recentUuids) => recentUuids.flatMap(uuid => channelsByUuid.get(uuid) ?? []),
 );
 
-/** True until the first load of the channels has succeeded or failed. */
 export function selectIsLoadingChannels(state: RootState): boolean {
-  const { fetchTime, failure } = selectChannelList(state);
-  return fetchTime === undefined && failure === undefined;
+  return isFirstLoadPending(selectChannelList(state));
 }

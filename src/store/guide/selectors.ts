@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+
 import { type EpgEvent, isRunning } from '@/models/epgEvent';
 import {
   type ChannelGuide,

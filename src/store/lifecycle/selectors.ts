@@ -1,4 +1,5 @@
 import { getDayStart } from '@/models/guideDays';
+
 import type { RootState } from '../rootReducer';
 
 export function selectNowSeconds(state: RootState): number {

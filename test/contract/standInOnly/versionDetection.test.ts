@@ -32,9 +32,9 @@ describe('version detection', () => {
   it('adopts the web root of a server that redirects to it', async () => {
     const { server, client } = await startAndConnect({ webRoot: '/tvh' }, { webRoot: '' });
 
-    expect(client.streams.buildPlainUrl({ kind: 'recording', uuid: '7' })).toBe(
-      `${server.url}/tvh/dvrfile/7`,
-    );
+    const { url } = await client.streams.createHeaderRequest({ kind: 'recording', uuid: '7' });
+
+    expect(url).toBe(`${server.url}/tvh/dvrfile/7`);
   });
 
   it.each([

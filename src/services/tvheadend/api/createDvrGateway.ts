@@ -35,7 +35,7 @@ export function createDvrGateway(session: HttpSession, apiLevel: number): DvrGat
     return session.read('/api/idnode/load', parameters, { signal });
   }
 
-  function post(
+  function postChange(
     path: string,
     parameters: RequestParameters,
     signal?: AbortSignal,
@@ -62,13 +62,13 @@ export function createDvrGateway(session: HttpSession, apiLevel: number): DvrGat
     },
 
     createEventEntry: ({ eventId }, signal) =>
-      post(
+      postChange(
         'dvr/entry/create_by_event',
         { event_id: eventId, config_uuid: DEFAULT_CONFIG_UUID },
         signal,
       ),
     createSeriesRule: ({ eventId }, signal) =>
-      post(
+      postChange(
         'dvr/autorec/create_by_series',
         { event_id: eventId, config_uuid: DEFAULT_CONFIG_UUID },
         signal,
@@ -81,17 +81,17 @@ export function createDvrGateway(session: HttpSession, apiLevel: number): DvrGat
         start: Math.floor(start),
         stop: Math.ceil(stop),
       };
-      return post('dvr/entry/create', { conf }, signal);
+      return postChange('dvr/entry/create', { conf }, signal);
     },
 
     savePadding(uuid, { startEarlyMinutes, endLateMinutes }, signal) {
       const node = { uuid, start_extra: startEarlyMinutes, stop_extra: endLateMinutes };
-      return post('idnode/save', { node }, signal);
+      return postChange('idnode/save', { node }, signal);
     },
 
-    cancelEntry: (uuid, signal) => post('dvr/entry/cancel', { uuid }, signal),
-    deleteEntry: ({ uuid }, signal) => post('idnode/delete', { uuid }, signal),
-    deleteSeriesRule: (uuid, signal) => post('idnode/delete', { uuid }, signal),
+    cancelEntry: (uuid, signal) => postChange('dvr/entry/cancel', { uuid }, signal),
+    deleteEntry: ({ uuid }, signal) => postChange('idnode/delete', { uuid }, signal),
+    deleteSeriesRule: (uuid, signal) => postChange('idnode/delete', { uuid }, signal),
   };
 
   if (apiLevel < API_LEVEL_4_2) {
@@ -106,22 +106,22 @@ export function createDvrGateway(session: HttpSession, apiLevel: number): DvrGat
       const body = await readGrid('entry/grid_upcoming', signal, ENTRY_FIELD_LIST);
       const uuid = findDisabledEntryUuid(body, event.eventId);
       return uuid
-        ? post('idnode/save', { node: { uuid, enabled: true } }, signal)
+        ? postChange('idnode/save', { node: { uuid, enabled: true } }, signal)
         : gateway.createEventEntry(event, signal);
     },
 
-    stopEntry: (uuid, signal) => post('dvr/entry/stop', { uuid }, signal),
+    stopEntry: (uuid, signal) => postChange('dvr/entry/stop', { uuid }, signal),
 
     // `remove` keeps the history that stops a series rule from recording the episode again.
     deleteEntry: (recording, signal) =>
       recording.status === 'completed'
-        ? post('dvr/entry/remove', { uuid: recording.uuid }, signal)
+        ? postChange('dvr/entry/remove', { uuid: recording.uuid }, signal)
         : gateway.deleteEntry(recording, signal),
 
     saveWatchState({ uuid, watchState }, { positionSeconds, isWatched }, signal) {
       // An unchanged flag is not sent, which keeps a play count above 1.
       const playcount = isWatched === watchState?.isWatched ? undefined : Number(isWatched);
-      return post(
+      return postChange(
         'idnode/save',
         { node: { uuid, playposition: positionSeconds, playcount } },
         signal,

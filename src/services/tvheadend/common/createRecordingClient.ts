@@ -1,4 +1,5 @@
 import { createOperationQueue } from '@/utils/promises';
+
 import type { RecordingClient } from '../TvServerClient';
 import type { DvrGateway } from './DvrGateway';
 import {

@@ -52,7 +52,6 @@ export function createStreamClient(session: HttpSession, routes: StreamRoutes): 
 
   return {
     getProfiles: routes.getProfiles,
-    buildPlainUrl,
     createExternalUrl,
 
     async createHeaderRequest(target, signal) {

@@ -6,8 +6,8 @@ import {
   type RecordingPadding,
   type WatchState,
 } from '@/models/recording';
-
 import { waitForTimeout } from '@/utils/promises';
+
 import { ServerError } from '../ServerError';
 import { confirmChange } from './confirmChange';
 import { requireMethod, type DvrGateway } from './DvrGateway';
