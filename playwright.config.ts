@@ -2,6 +2,10 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromiumPath } from './test/e2e/support/findChromiumPath';
 
+// The expected times and programmes hold when the stand-in and the browser are in this time zone.
+const TIME_ZONE = 'Europe/London';
+process.env.TZ = TIME_ZONE;
+
 export default defineConfig({
   testMatch: '*.spec.ts',
   globalSetup: './test/e2e/support/servePreview.ts',
@@ -13,6 +17,7 @@ export default defineConfig({
   use: {
     launchOptions: { executablePath: findChromiumPath() },
     locale: 'en-GB',
+timezoneId: TIME_ZONE,
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

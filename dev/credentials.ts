@@ -17,6 +17,8 @@ export const TEST_LOGINS = {
   umlaut: { username: 'umlaut', password: 'größe' },
 } satisfies Record<string, TestLogin>;
 
+export const ANONYMOUS_LOGIN: TestLogin = { username: '', password: '' };
+
 export const WRONG_PASSWORD = 'not-the-password';
 
 export const MEDIA_CENTRE_LOGIN: TestLogin = { username: 'kodi', password: 'kodi-secret' };

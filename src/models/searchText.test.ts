@@ -1,3 +1,4 @@
+import { assertProperty } from '@test/support/assertProperty';
 import fc from 'fast-check';
 
 import { cleanSearchText, createExcerpt, getSearchTextStatus, splitAtMatch } from './searchText';
@@ -48,16 +49,14 @@ describe('splitAtMatch', () => {
 
   it('loses no character of any text', () => {
     const anyText = fc.string({ unit: 'grapheme' });
-    fc.assert(
+    assertProperty(
       fc.property(anyText, anyText, (prefix, suffix) => {
         const text = `${prefix} news ${suffix}`;
 
         const parts = splitAtMatch(text, 'news');
 
         expect(`${parts?.before}${parts?.match}${parts?.after}`).toBe(cleanSearchText(text));
-      }),
-      { seed: 9981, numRuns: 300 },
-    );
+      }));
   });
 });
 

@@ -1,9 +1,9 @@
+import { assertProperty } from '@test/support/assertProperty';
 import fc from 'fast-check';
 
 import { buildBaseUrl } from './server';
 import { normalizeWebRoot, parseAddress, parsePort } from './serverAddress';
 
-const SEED = { seed: 20_270_111 };
 
 describe('parseAddress', () => {
   it.each([
@@ -45,20 +45,18 @@ describe('parseAddress', () => {
       webRoot: fc.string().map(normalizeWebRoot),
     });
 
-    fc.assert(
+    assertProperty(
       fc.property(addresses, address => {
         expect(parseAddress(`${buildBaseUrl(address)}/`)).toEqual({ ...address });
-      }),
-      SEED,
-    );
+      }));
   });
 
   it('never returns a host that contains URL syntax', () => {
-    fc.assert(
+    assertProperty(
       fc.property(fc.string({ unit: fc.constantFrom(...'ab1.:/@?#[]% \\') }), text => {
         expect(parseAddress(text)?.host ?? '').not.toMatch(/[/@?#%\s\\]/);
       }),
-      { ...SEED, numRuns: 2000 },
+      2000,
     );
   });
 });

@@ -5,7 +5,7 @@ import { SAGA_RESTART_DELAY_MS } from '@/configs/connection';
 
 import { superviseSagas } from './effects';
 
-function supervise(sagas) {
+function startSupervisor(sagas) {
   const reportError = jest.fn();
   runSaga({ context: { services: { reportError } } }, superviseSagas, sagas);
   return reportError;
@@ -24,7 +24,7 @@ it('keeps the other sagas running when one throws', async () => {
     yield* delay(100);
     onFinished();
   }
-  supervise([finishLater, throwAlways]);
+  startSupervisor([finishLater, throwAlways]);
 
   await jest.advanceTimersByTimeAsync(100);
 
@@ -32,7 +32,7 @@ it('keeps the other sagas running when one throws', async () => {
 });
 
 it('restarts a saga that threw', async () => {
-  const reportError = supervise([throwAlways]);
+  const reportError = startSupervisor([throwAlways]);
 
   await jest.advanceTimersByTimeAsync(SAGA_RESTART_DELAY_MS);
 

@@ -1,11 +1,9 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 
 import { TEST_LOGINS, WRONG_PASSWORD } from '@dev/credentials';
 import { createChannel } from '@test/standInServer';
-import { addCleanup } from '@test/support/addCleanup';
 import { launchApp, press, renderApp, typeText } from '@test/support/renderApp';
 import { fillFirstServer, openServers } from '@test/support/serverSteps';
+import { startHttpServer } from '@test/support/startHttpServer';
 import { startTestServer } from '@test/support/startTestServer';
 import { screen } from '@testing-library/react-native';
 
@@ -169,19 +167,16 @@ describe('a failed test', () => {
   });
 
   it('recognises a web server that is not Tvheadend', async () => {
-    const webServer = createServer((_request, response) => response.end('<title>Router</title>'));
-    await once(webServer.listen(0, '127.0.0.1'), 'listening');
-    addCleanup(() => webServer.close().closeAllConnections());
+    const webServer = await startHttpServer((_request, response) => response.end('<title>Router</title>'));
     await renderApp();
-    await fillFirstServer(`127.0.0.1:${webServer.address().port}`);
+    await fillFirstServer(`${webServer.host}:${webServer.port}`);
 
     await press('Test');
 
     expect(await screen.findByText('This isn’t a Tvheadend server')).toBeVisible();
   });
 
-  it('lets an unreachable server be saved after a confirmation', async () => {
-    const server = await startStoppedServer();
+  it('lets an unreachable server be saved after a confirmation', async () => { const server = await startTestServer({ isOff: true });
     await renderApp();
     await fillFirstServer(server.url);
 

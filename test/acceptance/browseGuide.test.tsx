@@ -10,11 +10,11 @@ import {
 } from '@test/support/guideSteps';
 import { openTab, press, resizeWindow, TABLET_WINDOW } from '@test/support/renderApp';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { minutesInDay } from 'date-fns/constants';
 import { Dimensions, ScrollView } from 'react-native';
 
 import { settingsChanged } from '@/store/settings/slice';
 
-const DAY_MINUTES = 24 * 60;
 const SPORT_TAG = createTag({ name: 'Sport' });
 const SPORT_CHANNEL = createChannel({ name: 'Arena', number: 2, tagUuids: [SPORT_TAG.uuid] });
 const RUNNING_EVENT = createGuideEvent('Harbour Street', 0, 60);
@@ -27,7 +27,7 @@ const DATA = {
     NEXT_EVENT,
     createGuideEvent('Evening Film', 300, 420),
     createGuideEvent('Night Music', 600, 720),
-    createGuideEvent('Tuesday Matinee', DAY_MINUTES, DAY_MINUTES + 90),
+    createGuideEvent('Tuesday Matinee', minutesInDay, minutesInDay + 90),
     createGuideEvent('Cup Final', 0, 180, SPORT_CHANNEL),
   ],
 };
@@ -215,7 +215,7 @@ describe('wide window', () => {
 });
 
 describe('passing time', () => {
-  const scrollTo = () => jest.mocked(ScrollView.prototype.scrollTo);
+  const getScrollToMock = () => jest.mocked(ScrollView.prototype.scrollTo);
 
   it('shows the new current time on return from the background', async () => {
     await openLoadedGuide();
@@ -234,7 +234,7 @@ describe('passing time', () => {
 
     // 19:00 is now four hours after the start, at 220 points an hour.
     await waitFor(() =>
-      expect(scrollTo()).toHaveBeenCalledWith({ x: expect.closeTo(880), animated: false }),
+      expect(getScrollToMock()).toHaveBeenCalledWith({ x: expect.closeTo(880), animated: false }),
     );
   });
 
@@ -254,6 +254,6 @@ describe('passing time', () => {
 
     act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } }));
 
-    expect(scrollTo()).toHaveBeenCalledWith({ x: expect.closeTo(5 * 330), animated: false });
+    expect(getScrollToMock()).toHaveBeenCalledWith({ x: expect.closeTo(5 * 330), animated: false });
   });
 });

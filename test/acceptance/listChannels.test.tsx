@@ -7,10 +7,13 @@ import {
   getNowSeconds,
 } from '@test/standInServer';
 import { launchApp, press, renderApp, TABLET_WINDOW, typeText } from '@test/support/renderApp';
+import { setClock } from '@test/support/setClock';
 import { startTestServer } from '@test/support/startTestServer';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getUnixTime } from 'date-fns';
 
-const HOUR_SECONDS = 3600;
+import { SECONDS_PER_HOUR } from '@/configs/time';
+
 
 async function renderChannels(data, options = {}) {
   const server = await startTestServer({ data });
@@ -23,7 +26,7 @@ function createRunningEvent(channel, title = `On ${channel.name}`) {
   return createEvent({
     channelUuid: channel.uuid,
     title,
-    start: getNowSeconds() - HOUR_SECONDS / 2,
+    start: getNowSeconds() - SECONDS_PER_HOUR / 2,
   });
 }
 
@@ -100,7 +103,8 @@ describe('a row', () => {
   });
 
   it('opens the schedule, grouped by day', async () => {
-    const noonTomorrow = Math.floor(new Date().setHours(36, 0, 0, 0) / 1000);
+    setClock(new Date(2027, 0, 11, 14, 37));
+const noonTomorrow = getUnixTime(new Date(2027, 0, 12, 12));
     const events = [
       createEvent({ channelUuid: channel.uuid, title: 'Weather', start: noonTomorrow }),
     ];

@@ -12,10 +12,10 @@ import {
 } from '@test/support/guideSteps';
 import { launchApp, openTab, press, pullToRefresh, renderApp } from '@test/support/renderApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { minutesInDay } from 'date-fns/constants';
 
-const DAY_MINUTES = 24 * 60;
 const RUNNING_EVENT = createGuideEvent('Harbour Street', 0, 90);
-const EVENTS = [RUNNING_EVENT, createGuideEvent('Tuesday Matinee', DAY_MINUTES, DAY_MINUTES + 90)];
+const EVENTS = [RUNNING_EVENT, createGuideEvent('Tuesday Matinee', minutesInDay, minutesInDay + 90)];
 
 async function openLoadedGuide() {
   const result = await openGuide({ data: { events: EVENTS } });

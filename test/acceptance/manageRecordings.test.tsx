@@ -12,9 +12,11 @@ import { openTab, press, pullToRefresh, renderApp } from '@test/support/renderAp
 import { startTestServer } from '@test/support/startTestServer';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { SECONDS_PER_DAY } from '@/configs/time';
+
 const channel = createChannel();
 const event = createEvent({ channelUuid: channel.uuid, title: 'Evening News' });
-const repeat = createEvent({ channelUuid: channel.uuid, start: event.start + 86_400 });
+const repeat = createEvent({ channelUuid: channel.uuid, start: event.start + SECONDS_PER_DAY });
 const scheduled = createRecordingOfEvent(event);
 const finished = createRecording({ title: 'Harbour Street' });
 

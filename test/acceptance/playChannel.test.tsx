@@ -1,14 +1,7 @@
 import { TEST_LOGINS } from '@dev/credentials';
-import {
-  CHANNELS,
-  emitVideoEvents,
-  LANDSCAPE_WINDOW,
-  playChannel,
-  pressControl,
-  renderPlayerApp,
-  waitForStream,
-} from '@test/support/playerSteps';
+import {CHANNELS, emitVideoEvents, findControl, LANDSCAPE_WINDOW, playChannel, pressControl, renderPlayerApp, waitForStream} from '@test/support/playerSteps';
 import { changeAppState, press, resizeWindow } from '@test/support/renderApp';
+import { setClock } from '@test/support/setClock';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -33,6 +26,8 @@ async function failToTune() {
 
 describe('start', () => {
   it('sends at most one request between the tap on Play and the stream request', async () => {
+// The start of a new guide block during the test would add a request.
+setClock(new Date('2027-01-11T14:37Z'));
     const app = await renderPlayerApp();
     // The channel list has no request left once it has loaded the hours after the current one.
     await waitFor(() => {
@@ -140,7 +135,7 @@ describe('recording', () => {
 
     await press('Record');
 
-    await screen.findByRole('button', { name: 'Stop recording' });
+    await findControl('Stop recording');
     expect(server.state.recordings).toMatchObject([{ title: 'Night Train' }]);
   });
 

@@ -1,4 +1,5 @@
 import { createChannel } from '@test/standInServer';
+import { addCleanup } from '@test/support/addCleanup';
 import { createTestDevice, saveActiveServer } from '@test/support/createTestDevice';
 import { launchApp, press, pullToRefresh, renderApp, TABLET_WINDOW } from '@test/support/renderApp';
 import { openServers } from '@test/support/serverSteps';
@@ -107,6 +108,7 @@ describe('with a database that cannot be written', () => {
 
 it('offers a way back after a render error', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+addCleanup(() => consoleError.mockRestore());
   const { videoEngines } = await renderApp({
     server: await startServer(),
     services: { reportError: jest.fn() },
@@ -120,5 +122,5 @@ it('offers a way back after a render error', async () => {
   await press('Retry');
 
   await waitFor(async () => expect(await findPlayButton()).toBeVisible());
-  consoleError.mockRestore();
+  
 });

@@ -12,11 +12,13 @@ import { press, renderApp } from '@test/support/renderApp';
 import { startTestServer } from '@test/support/startTestServer';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { SECONDS_PER_DAY } from '@/configs/time';
+
 const channel = createChannel({ name: 'Aurora One' });
 const otherChannel = createChannel({ name: 'Arena', number: 2 });
 const event = createEvent({ channelUuid: channel.uuid, title: 'Evening News' });
-const repeat = createEvent({ channelUuid: otherChannel.uuid, start: event.start + 86_400 });
-const rivalEvent = createEvent({ channelUuid: otherChannel.uuid, title: 'Cup Night' });
+const repeat = createEvent({ channelUuid: otherChannel.uuid, start: event.start + SECONDS_PER_DAY });
+const overlappingEvent = createEvent({ channelUuid: otherChannel.uuid, title: 'Cup Night' });
 
 function startServer(data: Partial<StandInData> = {}, options: StandInOptions = {}) {
   const channels = [channel, otherChannel];
@@ -105,8 +107,8 @@ describe('Record', () => {
 describe('overlap notice', () => {
   async function openNotice() {
     const server = await openEventDetail({
-      events: [event, rivalEvent, repeat],
-      recordings: [createRecordingOfEvent(rivalEvent)],
+      events: [event, overlappingEvent, repeat],
+      recordings: [createRecordingOfEvent(overlappingEvent)],
     });
     await press('Record');
     await screen.findByText('Overlaps another recording');
@@ -163,7 +165,7 @@ describe('Record now', () => {
   });
 
   it('shows the overlap notice for a chosen duration', async () => {
-    const recordings = [createRecordingOfEvent(rivalEvent)];
+    const recordings = [createRecordingOfEvent(overlappingEvent)];
     await renderApp({ server: await startServer({ events: [], recordings }) });
     await press(/^1\s+Aurora One/);
 

@@ -7,9 +7,10 @@ import {
 } from '@test/standInServer';
 import { openTab, press, renderApp, TABLET_WINDOW } from '@test/support/renderApp';
 import { openSearchResult, searchFor } from '@test/support/searchSteps';
+import { setClock } from '@test/support/setClock';
 import { startTestServer } from '@test/support/startTestServer';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { addDays, getUnixTime, startOfDay } from 'date-fns';
+import { getUnixTime } from 'date-fns';
 
 import { SECONDS_PER_DAY, SECONDS_PER_HOUR } from '@/configs/time';
 import { clockTicked } from '@/store/lifecycle/slice';
@@ -125,7 +126,8 @@ describe('the results', () => {
   });
 
   it('groups the running events first and the others by day', async () => {
-    const start = getUnixTime(addDays(startOfDay(Date.now()), 1)) + 12 * SECONDS_PER_HOUR;
+    setClock(new Date(2027, 0, 11, 14, 37));
+const start = getUnixTime(new Date(2027, 0, 12, 12));
     await renderApp({ server: await startServer([createRunningNews(), { start }]) });
 
     await searchFor('news');

@@ -1,8 +1,6 @@
-import { MEDIA_CENTRE_LOGIN, WRONG_PASSWORD } from '@dev/credentials';
+import {ANONYMOUS_LOGIN, MEDIA_CENTRE_LOGIN, WRONG_PASSWORD} from '@dev/credentials';
 import { createChannel } from '@test/standInServer';
-import {
-  ANONYMOUS_LOGIN,
-  createTestDevice,
+import { createTestDevice,
   saveActiveServer,
 } from '@test/support/createTestDevice';
 import { openPlaySheet } from '@test/support/openPlaySheet';

@@ -115,7 +115,7 @@ it('keeps the same long poll while the full log opens and closes', async () => {
   expect(poll?.status).toBe(200);
 });
 
-it('holds the list still while the user has scrolled away, until they ask for the new lines', async () => {
+it('withholds new lines while the list is scrolled, until the user requests them', async () => {
   const { server } = await renderLog({}, { window: TABLET_WINDOW });
   await emitAndFindLine(server, 'being read');
   scrollLogTo(40);

@@ -1,3 +1,4 @@
+import { TEST_LOGINS } from '@dev/credentials';
 import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
@@ -9,5 +10,5 @@ test('the preview signs in to the demo server with the saved login', async ({ op
     .poll(() =>
       server.requests.find(({ path, status }) => path === '/api/channel/grid' && status === 200),
     )
-    .toMatchObject({ username: 'admin' });
+    .toMatchObject({ username: TEST_LOGINS.admin.username });
 });

@@ -1,5 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 
+import { secondsInHour } from 'date-fns/constants';
+
 import type {
   StandInChannel,
   StandInEvent,
@@ -12,7 +14,6 @@ import type {
   StandInTag,
 } from './types';
 
-const HOUR_SECONDS = 3600;
 
 let lastId = 0;
 
@@ -46,26 +47,26 @@ export function createChannel(overrides: Partial<StandInChannel> = {}): StandInC
 export function createEvent(
   overrides: Partial<StandInEvent> & Pick<StandInEvent, 'channelUuid'>,
 ): StandInEvent {
-  const start = overrides.start ?? getNowSeconds() + HOUR_SECONDS;
+  const start = overrides.start ?? getNowSeconds() + secondsInHour;
   return {
     eventId: createId(),
     title: 'Evening News',
     start,
-    stop: start + HOUR_SECONDS,
+    stop: start + secondsInHour,
     ...overrides,
   };
 }
 
 /** By default the recording lasted one hour and completed one hour ago. */
 export function createRecording(overrides: Partial<StandInRecording> = {}): StandInRecording {
-  const start = overrides.start ?? getNowSeconds() - 2 * HOUR_SECONDS;
+  const start = overrides.start ?? getNowSeconds() - 2 * secondsInHour;
   return {
     uuid: createUuid(),
     channelUuid: '',
     channelName: 'Aurora One',
     title: 'Harbour Mysteries',
     start,
-    stop: start + HOUR_SECONDS,
+    stop: start + secondsInHour,
     ...overrides,
   };
 }

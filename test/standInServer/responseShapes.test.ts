@@ -12,7 +12,7 @@ import {
   createSubscription,
   createTag,
 } from './builders';
-import { startTestServer, stopTestServers } from './startTestServer';
+import { startBasicServer } from './startBasicServer';
 
 const tag = createTag();
 const channel = createChannel({ icon: 'http://icons.example/1.png', tagUuids: [tag.uuid] });
@@ -81,11 +81,11 @@ function listFields(value, path = '') {
   return [`${path}: ${typeof value}`];
 }
 
-afterEach(stopTestServers);
+
 
 describe.each(CASES)('%s %s', (release, fixtureName, path) => {
   it('sends only fields and types that the real server sent', async () => {
-    const server = await startTestServer({ version: release.slice(0, 3), data });
+    const server = await startBasicServer({ version: release.slice(0, 3), data });
     const capturedFields = listFields(JSON.parse(readFixture(release, fixtureName)));
 
     const fields = listFields(await server.getJson(path));

@@ -2,17 +2,18 @@ import { once } from 'node:events';
 import { get } from 'node:http';
 
 import { TEST_LOGINS, WRONG_PASSWORD } from '@dev/credentials';
+import { secondsInDay } from 'date-fns/constants';
 
 import { createChannel, createEvent, createRecording, getNowSeconds } from './builders';
 import { generateData } from './generator/generateData';
-import { createBasicHeaders, startTestServer, stopTestServers } from './startTestServer';
+import { createBasicHeaders, startBasicServer } from './startBasicServer';
 
 const channel = createChannel();
 const event = createEvent({ channelUuid: channel.uuid });
 const recording = createRecording();
 const data = { channels: [channel], events: [event], recordings: [recording] };
 
-afterEach(stopTestServers);
+
 
 describe('authentication', () => {
   it.each([
@@ -20,7 +21,7 @@ describe('authentication', () => {
     ['4.2', 200],
     ['4.3', 401],
   ])('answers Basic credentials on a default %s with %i', async (version, status) => {
-    const server = await startTestServer({ version, authMode: 'default' });
+    const server = await startBasicServer({ version, authMode: 'default' });
 
     expect((await server.get('/api/serverinfo')).status).toBe(status);
   });
@@ -29,13 +30,13 @@ describe('authentication', () => {
     ['4.2', 401],
     ['4.3', 403],
   ])('answers a wrong password on %s with %i', async (version, status) => {
-    const server = await startTestServer({ version, passwords: { admin: WRONG_PASSWORD } });
+    const server = await startBasicServer({ version, passwords: { admin: WRONG_PASSWORD } });
 
     expect((await server.get('/api/serverinfo')).status).toBe(status);
   });
 
   it('denies the status to a user without the admin right', async () => {
-    const server = await startTestServer();
+    const server = await startBasicServer();
 
     const response = await server.get(
       '/api/status/inputs',
@@ -47,7 +48,7 @@ describe('authentication', () => {
   });
 
   it('accepts a ticket for 300 seconds', async () => {
-    const server = await startTestServer({ data });
+    const server = await startBasicServer({ data });
     const playlist = await (await server.get(`/play/ticket/dvrfile/${recording.uuid}`)).text();
     const ticketUrl = playlist.trim().split('\n').at(-1);
     expect((await fetch(ticketUrl)).status).toBe(200);
@@ -60,7 +61,7 @@ describe('authentication', () => {
 
 describe('grids', () => {
   it('returns 50 rows by default', async () => {
-    const server = await startTestServer({ data: generateData({ channelCount: 60 }) });
+    const server = await startBasicServer({ data: generateData({ channelCount: 60 }) });
 
     const { entries, total } = await server.getJson('/api/channel/grid');
 
@@ -68,7 +69,7 @@ describe('grids', () => {
   });
 
   it('returns the events of all channels for an unknown channel', async () => {
-    const server = await startTestServer({ data });
+    const server = await startBasicServer({ data });
 
     const body = await server.getJson('/api/epg/events/grid', { channel: 'unknown' });
 
@@ -76,23 +77,23 @@ describe('grids', () => {
   });
 
   it('omits an event that has ended', async () => {
-    const server = await startTestServer({ data, getNowMs: () => event.stop * 1000 });
+    const server = await startBasicServer({ data, getNowMs: () => event.stop * 1000 });
 
     expect(await server.getJson('/api/epg/events/grid')).toEqual({ totalCount: 0, entries: [] });
   });
 
   it('leaves a control character unescaped on 4.2', async () => {
     const events = [{ ...event, title: 'A\u0001B' }];
-    const server = await startTestServer({ version: '4.2', data: { ...data, events } });
+    const server = await startBasicServer({ version: '4.2', data: { ...data, events } });
 
     expect(await (await server.get('/api/epg/events/grid')).text()).toContain('A\u0001B');
   });
 
   it('generates one running event per channel', async () => {
     const nowSeconds = getNowSeconds();
-    const server = await startTestServer({
+    const server = await startBasicServer({
       data: generateData({ channelCount: 40, nowSeconds }),
-      getNowMs: () => (nowSeconds + 86_400) * 1000,
+      getNowMs: () => (nowSeconds + secondsInDay) * 1000,
     });
 
     const { entries } = await server.getJson('/api/epg/events/grid', { mode: 'now' });
@@ -110,7 +111,7 @@ describe('recordings', () => {
     ['recording', event.start],
     ['completed', event.stop],
   ])('reports an entry as %s when the clock reaches that phase', async (expected, seconds) => {
-    const server = await startTestServer({ data: { ...data, recordings: [] } });
+    const server = await startBasicServer({ data: { ...data, recordings: [] } });
     await server.get('/api/dvr/entry/create_by_event', createParams);
 
     server.configure({ getNowMs: () => seconds * 1000 });
@@ -119,14 +120,14 @@ describe('recordings', () => {
   });
 
   it('answers a duplicate with an empty object', async () => {
-    const server = await startTestServer({ data });
+    const server = await startBasicServer({ data });
     await server.get('/api/dvr/entry/create_by_event', createParams);
 
     expect(await server.getJson('/api/dvr/entry/create_by_event', createParams)).toEqual({});
   });
 
   it('serves a byte range of the file', async () => {
-    const server = await startTestServer({ data });
+    const server = await startBasicServer({ data });
     const headers = { ...createBasicHeaders(), Range: 'bytes=0-1' };
 
     const response = await server.get(`/dvrfile/${recording.uuid}`, {}, headers);
@@ -137,7 +138,7 @@ describe('recordings', () => {
 
 describe('streams', () => {
   it('lists an open stream as a subscription', async () => {
-    const server = await startTestServer({ data });
+    const server = await startBasicServer({ data });
 
     const stream = await server.get(`/stream/channel/${channel.uuid}`);
     const { entries } = await server.getJson('/api/status/subscriptions');
@@ -147,7 +148,7 @@ describe('streams', () => {
   });
 
   it('closes the connection when no tuner is free', async () => {
-    const server = await startTestServer({ data, hasNoFreeTuner: true });
+    const server = await startBasicServer({ data, hasNoFreeTuner: true });
 
     await expect(server.get(`/stream/channel/${channel.uuid}`)).rejects.toThrow('fetch failed');
   });
@@ -155,7 +156,7 @@ describe('streams', () => {
 
 describe('comet', () => {
   it('delivers a log line to a waiting poll', async () => {
-    const server = await startTestServer();
+    const server = await startBasicServer();
     const { boxid } = await server.getJson('/comet/poll');
 
     const poll = server.getJson('/comet/poll', { boxid });
@@ -167,7 +168,7 @@ describe('comet', () => {
 
 describe('faults', () => {
   it('affects only as many requests as its count', async () => {
-    const server = await startTestServer();
+    const server = await startBasicServer();
     server.injectFault({ kind: 'serverError', count: 1 });
 
     await server.get('/api/serverinfo');
@@ -177,7 +178,7 @@ describe('faults', () => {
   });
 
   it('applies a change whose response it drops', async () => {
-    const server = await startTestServer({ data });
+    const server = await startBasicServer({ data });
     server.injectFault({ kind: 'dropResponse' });
 
     await expect(server.get('/api/idnode/delete', { uuid: recording.uuid })).rejects.toThrow();
@@ -186,7 +187,7 @@ describe('faults', () => {
   });
 
   it('cuts a body after the headers', async () => {
-    const server = await startTestServer();
+    const server = await startBasicServer();
     server.injectFault({ kind: 'cutBody' });
 
     await expect(server.getJson('/api/serverinfo')).rejects.toThrow('terminated');
@@ -195,7 +196,7 @@ describe('faults', () => {
 
 describe('3.x', () => {
   it('answers an API path on 3.4 with a status line that cannot be parsed', async () => {
-    const server = await startTestServer({ version: '3.4' });
+    const server = await startBasicServer({ version: '3.4' });
 
     const request = get(`${server.url}/api/serverinfo`, { headers: createBasicHeaders() });
     const [error] = await once(request, 'error');
@@ -204,7 +205,7 @@ describe('3.x', () => {
   });
 
   it('flags a request that would crash a real server', async () => {
-    const server = await startTestServer({ version: '3.4' });
+    const server = await startBasicServer({ version: '3.4' });
 
     await expect(server.get('/dvr', { op: 'recordEvent' })).rejects.toThrow();
 

@@ -60,7 +60,7 @@ export interface SavedServerOptions extends Partial<Server> {
   login?: TestLogin;
 }
 
-export const ANONYMOUS_LOGIN: TestLogin = { username: '', password: '' };
+
 
 /** Stores `standIn` as the active server, as if it had been added in an earlier launch. */
 export async function saveActiveServer(
@@ -86,4 +86,11 @@ export async function saveActiveServer(
   await services.database.servers.save(server);
   await services.database.servers.setActive(server.id);
   return server;
+}
+
+/** A device whose active server is `standIn`. */
+export async function createDeviceWithServer(standIn: StandInServer): Promise<TestDevice> {
+  const device = await createTestDevice();
+  await saveActiveServer(device, standIn);
+  return device;
 }

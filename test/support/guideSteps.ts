@@ -34,11 +34,7 @@ export function createGuideEvent(
 
 export function startGuideServer({ data, ...options }: StandInOptions = {}) {
   setClock(addMinutes(TIMELINE_START, 37));
-  return startTestServer({
-    data: { channels: [GUIDE_CHANNEL], ...data },
-    getNowMs: () => Date.now(),
-    ...options,
-  });
+  return startTestServer({ data: { channels: [GUIDE_CHANNEL], ...data }, ...options });
 }
 
 export async function openGuide(options?: StandInOptions, window?: typeof PHONE_WINDOW) {

@@ -82,11 +82,19 @@ export function emitVideoEvents(stream: FakeStream, ...events: VideoEvent[]): vo
   events.forEach(event => act(() => stream.props.onEvent(event)));
 }
 
-/** Presses a button of the player, showing the controls first if they have hidden. */
-export function pressControl(name: string): void {
+/** Shows the controls first, because they hide after a real-time delay. */
+function getControl(name: string) {
   const showButton = screen.queryByRole('button', { name: 'Show controls' });
   if (showButton) {
     fireEvent.press(showButton);
   }
-  fireEvent.press(screen.getByRole('button', { name }));
+  return screen.getByRole('button', { name });
+}
+
+export function findControl(name: string) {
+  return waitFor(() => getControl(name));
+}
+
+export function pressControl(name: string): void {
+  fireEvent.press(getControl(name));
 }

@@ -3,14 +3,9 @@ import type { StandInServer } from '@test/standInServer';
 import type { AppRuntime } from '@/store';
 import { selectRecordingList, selectSeriesRuleList } from '@/store/recordings/selectors';
 
-import { createTestDevice, saveActiveServer, type TestDevice } from './createTestDevice';
+import { createDeviceWithServer, type TestDevice } from './createTestDevice';
 import { startTestRuntime, waitForState } from './startTestRuntime';
 
-export async function createDeviceWithServer(server: StandInServer): Promise<TestDevice> {
-  const device = await createTestDevice();
-  await saveActiveServer(device, server);
-  return device;
-}
 
 export function waitForRecordings(runtime: AppRuntime): Promise<void> {
   return waitForState(

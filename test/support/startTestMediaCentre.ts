@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { ANONYMOUS_LOGIN } from '@dev/credentials';
 import {
   type FakeMediaCentre,
   type FakeMediaCentreOptions,
@@ -22,7 +23,7 @@ export async function startTestMediaCentre(
 export async function saveTestMediaCentre(
   { services }: TestDevice,
   { host, port }: FakeMediaCentre,
-  { username, password } = { username: '', password: '' },
+  { username, password } = ANONYMOUS_LOGIN,
 ): Promise<void> {
   const id = randomUUID();
   const hasPassword = password !== '';

@@ -1,3 +1,4 @@
+import { assertProperty } from '@test/support/assertProperty';
 import fc from 'fast-check';
 
 import { GUIDE_BLOCK_SECONDS } from '@/configs/guide';
@@ -6,7 +7,6 @@ import { type ChannelGuide, listBlockStarts } from '@/models/guide';
 
 import { calculateHitSlop, layOutCells } from './cellLayout';
 
-const PROPERTY_OPTIONS = { seed: 9981, numRuns: 300 };
 const BLOCK_COUNT = 6;
 const WHOLE_RANGE = { start: 0, stop: 2 * BLOCK_COUNT * GUIDE_BLOCK_SECONDS };
 
@@ -39,7 +39,7 @@ const rangeArbitrary = fc
 function assertForAnyLayout(
   check: (guide: ChannelGuide, range: { start: number; stop: number }) => void,
 ) {
-  fc.assert(fc.property(guideArbitrary, rangeArbitrary, check), PROPERTY_OPTIONS);
+  assertProperty(fc.property(guideArbitrary, rangeArbitrary, check));
 }
 
 describe('layOutCells', () => {
@@ -91,7 +91,7 @@ describe('layOutCells', () => {
     });
   });
 
-  it('places an event independently of the range', () => {
+  it('positions an event independently of the range', () => {
     assertForAnyLayout((guide, range) => {
       const eventSpans = layOutCells(guide, range).filter(span => span.kind === 'event');
 

@@ -1,3 +1,4 @@
+import { assertProperty } from '@test/support/assertProperty';
 import fc from 'fast-check';
 
 import { SECONDS_PER_DAY } from '@/configs/time';
@@ -5,7 +6,6 @@ import { SECONDS_PER_DAY } from '@/configs/time';
 import { calculateMetrics, calculateViewport, getOffsetX, getSlotStart } from './geometry';
 import { SLOT_SECONDS } from './timeline';
 
-const PROPERTY_OPTIONS = { seed: 9981, numRuns: 300 };
 const TIMELINE = { start: 1_800_000_000, stop: 1_800_000_000 + 15 * SECONDS_PER_DAY };
 const PHONE_GEOMETRY = { ...calculateMetrics(false, 1), timeline: TIMELINE };
 const PHONE_SIZE = { width: 390, height: 640 };
@@ -22,7 +22,7 @@ const sizeArbitrary = fc.record({
 });
 
 it('covers the visible time at any horizontal offset', () => {
-  fc.assert(
+  assertProperty(
     fc.property(geometryArbitrary, sizeArbitrary, fc.nat(70_000), (geometry, size, offsetX) => {
       const seconds = TIMELINE.start + offsetX / geometry.pointsPerSecond;
       const position = { seconds: getSlotStart(geometry, seconds), rowIndex: 0 };
@@ -33,13 +33,11 @@ it('covers the visible time at any horizontal offset', () => {
       expect(getOffsetX(geometry, stop)).toBeGreaterThanOrEqual(
         offsetX + size.width - geometry.columnWidth,
       );
-    }),
-    PROPERTY_OPTIONS,
-  );
+    }));
 });
 
 it('covers the last visible row at any vertical offset', () => {
-  fc.assert(
+  assertProperty(
     fc.property(geometryArbitrary, sizeArbitrary, fc.nat(300_000), (geometry, size, offsetY) => {
       const rowIndex = Math.floor(offsetY / geometry.rowHeight);
       const position = { seconds: TIMELINE.start, rowIndex };
@@ -47,9 +45,7 @@ it('covers the last visible row at any vertical offset', () => {
       const { lastRowIndex } = calculateViewport(geometry, position, size, 5000);
 
       expect((lastRowIndex + 1) * geometry.rowHeight).toBeGreaterThanOrEqual(offsetY + size.height);
-    }),
-    PROPERTY_OPTIONS,
-  );
+    }));
 });
 
 it('shows the last rows when the list becomes shorter than the position', () => {

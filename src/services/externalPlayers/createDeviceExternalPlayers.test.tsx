@@ -1,3 +1,4 @@
+import { TEST_LOGINS } from '@dev/credentials';
 import { getApplicationIconAsync, startActivityAsync } from 'expo-intent-launcher';
 import { canOpenURL, openURL } from 'expo-linking';
 import { Platform, Share } from 'react-native';
@@ -11,9 +12,9 @@ jest.mock('expo-intent-launcher', () => ({
 }));
 jest.mock('expo-linking', () => ({ canOpenURL: jest.fn(), openURL: jest.fn() }));
 
-const STREAM = { url: 'http://u:a%2Bb@tv.local:9981/stream/channel/1?profile=pass', title: 'News' };
-const ENCODED_URL =
-  'http%3A%2F%2Fu%3Aa%252Bb%40tv.local%3A9981%2Fstream%2Fchannel%2F1%3Fprofile%3Dpass';
+const USER_INFO = `${TEST_LOGINS.plus.username}:${encodeURIComponent(TEST_LOGINS.plus.password)}`;
+const STREAM = { url: `http://${USER_INFO}@tv.local:9981/stream/channel/1?profile=pass`, title: 'News' };
+const ENCODED_URL = encodeURIComponent(STREAM.url);
 
 function createPlayersOn(platform: 'ios' | 'android') {
   jest.replaceProperty(Platform, 'OS', platform);

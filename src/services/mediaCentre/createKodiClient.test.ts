@@ -1,12 +1,12 @@
-import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { type RequestListener } from 'node:http';
 import { inspect } from 'node:util';
 
-import axios from 'axios';
+import { createNodeHttp } from '@test/support/createNodeHttp';
+import { startHttpServer } from '@test/support/startHttpServer';
+import { startTestMediaCentre } from '@test/support/startTestMediaCentre';
 
-import { MEDIA_CENTRE_LOGIN, TEST_LOGINS, WRONG_PASSWORD } from '@dev/credentials';
-import { startFakeMediaCentre, type FakeMediaCentreOptions } from '@test/fakeMediaCentre';
+import {ANONYMOUS_LOGIN, MEDIA_CENTRE_LOGIN, TEST_LOGINS, WRONG_PASSWORD} from '@dev/credentials';
+import { type FakeMediaCentreOptions } from '@test/fakeMediaCentre';
 
 import { createKodiClient } from './createKodiClient';
 
@@ -18,26 +18,20 @@ const TIMING = {
   pollIntervalMs: 1,
 };
 
-const client = createKodiClient(axios.create(), TIMING);
-const singlePollClient = createKodiClient(axios.create(), { ...TIMING, confirmationTimeoutMs: 0 });
-let stopServer: () => Promise<unknown>;
+const client = createKodiClient(createNodeHttp(), TIMING);
+const singlePollClient = createKodiClient(createNodeHttp(), { ...TIMING, confirmationTimeoutMs: 0 });
 
-afterEach(() => stopServer());
 
 async function startKodi(options?: FakeMediaCentreOptions) {
-  const kodi = await startFakeMediaCentre(options);
-  stopServer = kodi.stop;
-  const login = { host: kodi.host, port: kodi.port, username: '', password: '' };
-  return { kodi, login: { ...login, ...options?.login } };
+  const kodi = await startTestMediaCentre(options);
+  return { kodi, login: { host: kodi.host, port: kodi.port, ...(options?.login ?? ANONYMOUS_LOGIN) } };
 }
 
-async function startHttpServer(listener: RequestListener) {
-  const server = createServer(listener).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  stopServer = () => once(server.close(), 'close');
-  const { address, port } = server.address() as AddressInfo;
-  return { host: address, port, username: '', password: '' };
+async function startOtherServer(handleRequest: RequestListener) {
+  const { host, port } = await startHttpServer(handleRequest);
+  return { host, port, ...ANONYMOUS_LOGIN };
 }
+
 
 describe('getInfo', () => {
   it('returns the product name and version', async () => {
@@ -80,8 +74,8 @@ describe('getInfo', () => {
   });
 
   it('rejects a server that never responds with timeout', async () => {
-    const login = await startHttpServer(() => {});
-    const shortTimeoutClient = createKodiClient(axios.create(), {
+    const login = await startOtherServer(() => {});
+    const shortTimeoutClient = createKodiClient(createNodeHttp(), {
       ...TIMING,
       requestTimeoutMs: 20,
     });
@@ -90,7 +84,7 @@ describe('getInfo', () => {
   });
 
   it('rejects another web server with notMediaCentre', async () => {
-    const login = await startHttpServer((_, response) => response.end('<html>Router</html>'));
+    const login = await startOtherServer((_, response) => response.end('<html>Router</html>'));
 
     await expect(client.getInfo(login)).rejects.toMatchObject({ kind: 'notMediaCentre' });
   });
@@ -142,7 +136,7 @@ describe('playStream', () => {
 
   it('rejects a JSON-RPC error with rejected', async () => {
     const body = { error: { code: -32602, message: 'Invalid params.' }, id: 1, jsonrpc: '2.0' };
-    const login = await startHttpServer((_, response) => response.end(JSON.stringify(body)));
+    const login = await startOtherServer((_, response) => response.end(JSON.stringify(body)));
 
     await expect(client.playStream(login, STREAM_URL)).rejects.toMatchObject({ kind: 'rejected' });
   });

@@ -1,4 +1,4 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
+import { applyActions } from '@test/support/applyActions';
 
 import { rootReducer, type RootState } from '../rootReducer';
 import { settingsChanged } from '../settings/slice';
@@ -9,9 +9,6 @@ function receiveLines(...logLines: string[]) {
   return notificationsReceived({ mailboxId: 'mailbox', logLines, inputUpdates: [], logCap: 3 });
 }
 
-function applyActions(...actions: UnknownAction[]): RootState {
-  return actions.reduce(rootReducer, rootReducer(undefined, { type: 'init' }));
-}
 
 function listShownMessages(state: RootState) {
   return selectShownLogLines(state).map(line => line.message);

@@ -1,6 +1,5 @@
 import { createRecording } from '@test/standInServer';
-import { addCleanup } from '@test/support/addCleanup';
-import { createTestDevice, saveActiveServer } from '@test/support/createTestDevice';
+import { startRecordingRuntime } from '@test/support/startRecordingRuntime';
 import { startTestServer } from '@test/support/startTestServer';
 
 import {
@@ -10,9 +9,8 @@ import {
   CHANNEL_CHANGE_DEBOUNCE_MS,
 } from '@/configs/playback';
 
-import { startRuntime } from '..';
 import { selectPreferences } from '../preferences/selectors';
-import { selectRecordings, selectWatchState } from '../recordings/selectors';
+import { selectWatchState } from '../recordings/selectors';
 import { selectPlayback } from './selectors';
 import { playbackActions } from './slice';
 
@@ -22,13 +20,8 @@ const CHANNEL_TARGET = { kind: 'channel', uuid: 'first' };
 
 /** Starts playback once the recordings have loaded, under fake timers. */
 async function startPlayback(target, { engineId = 'system', recording = RECORDING } = {}) {
-  const device = await createTestDevice();
-  await saveActiveServer(device, await startTestServer({ data: { recordings: [recording] } }));
-  const { store, stop } = startRuntime(device.services);
-  addCleanup(stop);
-  await new Promise(resolve => {
-    store.subscribe(() => selectRecordings(store.getState()).length > 0 && resolve());
-  });
+  const server = await startTestServer({ data: { recordings: [recording] } });
+const { store } = await startRecordingRuntime(server);
   jest.useFakeTimers();
   store.dispatch(playbackActions.playbackStarted({ target, engineId, positionSeconds: 0 }));
   const getPlayback = () => selectPlayback(store.getState());

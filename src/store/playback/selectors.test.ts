@@ -1,7 +1,8 @@
-import { rootReducer } from '../rootReducer';
+import { applyActions } from '@test/support/applyActions';
+
 import { selectAdjacentChannel, selectTrackSelection } from './selectors';
 
-const INITIAL_STATE = rootReducer(undefined, { type: 'test/initialized' });
+const INITIAL_STATE = applyActions();
 
 describe('selectAdjacentChannel', () => {
   function createState(playingUuid, favouriteChannelUuids) {

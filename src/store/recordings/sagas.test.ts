@@ -4,9 +4,8 @@ import {
   createRecording,
   createRecordingOfEvent,
 } from '@test/standInServer';
-import {
-  createDeviceWithServer,
-  startRecordingRuntime,
+import { createDeviceWithServer } from '@test/support/createTestDevice';
+import { startRecordingRuntime,
   waitForRecordings,
 } from '@test/support/startRecordingRuntime';
 import { startTestRuntime, waitForState } from '@test/support/startTestRuntime';
@@ -91,7 +90,7 @@ describe('polling', () => {
     return runtime;
   }
 
-  async function checkRefreshAfter({ store }: AppRuntime, delayMs: number) {
+  async function isRefreshingAfter({ store }: AppRuntime, delayMs: number) {
     jest.advanceTimersByTime(delayMs);
     await new Promise(process.nextTick);
     return selectRecordingList(store.getState()).isRefreshing;
@@ -100,8 +99,8 @@ describe('polling', () => {
   it('refreshes after 30 s while Recordings is visible', async () => {
     const runtime = await startFocusedRuntime();
 
-    expect(await checkRefreshAfter(runtime, 29_000)).toBe(false);
-    expect(await checkRefreshAfter(runtime, 1000)).toBe(true);
+    expect(await isRefreshingAfter(runtime, 29_000)).toBe(false);
+    expect(await isRefreshingAfter(runtime, 1000)).toBe(true);
   });
 
   it('stops when Recordings is hidden', async () => {
@@ -109,7 +108,7 @@ describe('polling', () => {
 
     runtime.store.dispatch(recordingsScreenBlurred());
 
-    expect(await checkRefreshAfter(runtime, RECORDINGS_POLL_INTERVAL_MS)).toBe(false);
+    expect(await isRefreshingAfter(runtime, RECORDINGS_POLL_INTERVAL_MS)).toBe(false);
   });
 
   it('stops in the background', async () => {
@@ -117,7 +116,7 @@ describe('polling', () => {
 
     runtime.store.dispatch(appBackgrounded());
 
-    expect(await checkRefreshAfter(runtime, RECORDINGS_POLL_INTERVAL_MS)).toBe(false);
+    expect(await isRefreshingAfter(runtime, RECORDINGS_POLL_INTERVAL_MS)).toBe(false);
   });
 });
 

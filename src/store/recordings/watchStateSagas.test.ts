@@ -13,7 +13,7 @@ import { recordingsRefreshRequested, watchStateChanged } from './slice';
 const recording = createRecording();
 const STARTED = { positionSeconds: 600, isWatched: false };
 
-async function startApp(options: StandInOptions = {}) {
+async function startWithRecording(options: StandInOptions = {}) {
   const server = await startTestServer({ data: { recordings: [recording] }, ...options });
   return { server, runtime: await startRecordingRuntime(server) };
 }
@@ -31,7 +31,7 @@ function waitForDeviceStateRemoval(runtime: AppRuntime) {
 }
 
 it('shows a position before the server has stored it', async () => {
-  const { runtime } = await startApp();
+  const { runtime } = await startWithRecording();
 
   saveWatchState(runtime);
 
@@ -39,7 +39,7 @@ it('shows a position before the server has stored it', async () => {
 });
 
 it('stores the last of several positions on the server', async () => {
-  const { server, runtime } = await startApp();
+  const { server, runtime } = await startWithRecording();
 
   saveWatchState(runtime);
   saveWatchState(runtime, { positionSeconds: 660, isWatched: false });
@@ -49,7 +49,7 @@ it('stores the last of several positions on the server', async () => {
 });
 
 it('keeps the position on the device for a 4.0 server', async () => {
-  const { runtime } = await startApp({ version: '4.0' });
+  const { runtime } = await startWithRecording({ version: '4.0' });
   saveWatchState(runtime);
   runtime.stop();
 
@@ -61,7 +61,7 @@ it('keeps the position on the device for a 4.0 server', async () => {
 
 describe('a position that was saved while offline', () => {
   async function startWithUnsentPosition() {
-    const { server, runtime } = await startApp();
+    const { server, runtime } = await startWithRecording();
     server.configure({ isOff: true });
     saveWatchState(runtime);
     await waitForState(runtime, selectIsOffline);
@@ -104,7 +104,7 @@ describe('a position that was saved while offline', () => {
 
 describe('when the server refuses to store a position', () => {
   async function startWithRefusedPosition() {
-    const { server, runtime } = await startApp();
+    const { server, runtime } = await startWithRecording();
     server.injectFault({ kind: 'rawBody', path: '/api/idnode/save', status: 403, body: '' });
     saveWatchState(runtime);
     await waitUntil(() => server.requests.some(({ status }) => status === 403));

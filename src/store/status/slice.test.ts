@@ -1,9 +1,8 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
+import { applyActions } from '@test/support/applyActions';
 
 import type { TunerInput } from '@/models/serverStatus';
 
 import { notificationsReceived } from '../log/slice';
-import { rootReducer } from '../rootReducer';
 import { selectActivity, selectAreInputsCurrent } from './selectors';
 import { activityReceived } from './slice';
 
@@ -19,9 +18,6 @@ function receiveUpdates(inputUpdates: TunerInput[]) {
   return notificationsReceived({ mailboxId: 'mailbox', logLines: [], inputUpdates, logCap: 500 });
 }
 
-function applyActions(...actions: UnknownAction[]) {
-  return actions.reduce(rootReducer, rootReducer(undefined, { type: 'init' }));
-}
 
 it('keeps an input update through an activity poll that omits the inputs', () => {
   const update = { ...FIRST_INPUT, bitsPerSecond: 7_800_000 };

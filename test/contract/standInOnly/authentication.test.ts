@@ -1,4 +1,4 @@
-import { TEST_LOGINS, WRONG_PASSWORD } from '@dev/credentials';
+import {ANONYMOUS_LOGIN, TEST_LOGINS, WRONG_PASSWORD} from '@dev/credentials';
 import { createChannel, type StandInOptions, type StandInServer } from '@test/standInServer';
 
 import {
@@ -43,13 +43,13 @@ describe('sign-in', () => {
   });
 
   it('needs no login on a server without access control', async () => {
-    const { client } = await startAndConnect({ authMode: 'none' }, { username: '', password: '' });
+    const { client } = await startAndConnect({ authMode: 'none' }, ANONYMOUS_LOGIN);
 
     expect(client.info.rights).toEqual({ isAdmin: true, canRecord: true });
   });
 
   it('rejects a missing login', async () => {
-    await expect(startAndConnect({}, { username: '', password: '' })).rejects.toMatchObject({
+    await expect(startAndConnect({}, ANONYMOUS_LOGIN)).rejects.toMatchObject({
       kind: 'auth',
     });
   });
@@ -64,7 +64,7 @@ describe('sign-in', () => {
     });
 
     it('uses the anonymous entry without a username', async () => {
-      const { client } = await startAndConnect(anonymousOptions, { username: '', password: '' });
+      const { client } = await startAndConnect(anonymousOptions, ANONYMOUS_LOGIN);
 
       expect(client.info.rights).toEqual({ isAdmin: false, canRecord: false });
     });

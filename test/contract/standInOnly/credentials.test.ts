@@ -1,5 +1,5 @@
 import type { StreamTarget } from '@/models/stream';
-import { TEST_LOGINS } from '@dev/credentials';
+import {ANONYMOUS_LOGIN, TEST_LOGINS} from '@dev/credentials';
 import {
   createChannel,
   createMux,
@@ -54,7 +54,7 @@ describe('stream URLs', () => {
   it('gives another app the plain URL of a server without a login', async () => {
     const { server, client } = await startAndConnect(
       { authMode: 'none', data },
-      { username: '', password: '' },
+      ANONYMOUS_LOGIN,
     );
 
     expect(await client.streams.createExternalUrl(CHANNEL_TARGET)).toBe(

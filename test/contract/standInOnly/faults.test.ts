@@ -20,7 +20,7 @@ import { waitUntil } from '@test/support/waitUntil';
 
 interface Scenario extends TvServerClient {
   server: StandInServer;
-  lineup: Channel[];
+  channelList: Channel[];
   event: EpgEvent;
   rule: SeriesRule;
   /** The uuid of one entry in each state. */
@@ -32,7 +32,7 @@ type Operation = (scenario: Scenario, signal?: AbortSignal) => Promise<unknown>;
 const COMMON_OPERATIONS: Record<string, Operation> = {
   getChannels: ({ channels }, signal) => channels.getChannels(signal),
   getTags: ({ channels }, signal) => channels.getTags(signal),
-  getEvents: ({ guide, lineup, event }, signal) => guide.getEvents(lineup, event, signal),
+  getEvents: ({ guide, channelList, event }, signal) => guide.getEvents(channelList, event, signal),
   getRunningEvents: ({ guide }, signal) => guide.getRunningEvents(5, signal),
   searchEvents: ({ guide }, signal) =>
     guide.searchEvents({ text: 'news', scope: 'title', limit: 5 }, signal),
@@ -108,15 +108,15 @@ async function createScenario(version: StandInVersion): Promise<Scenario> {
     version,
     data: { ...data, recordings, seriesRules: [createSeriesRule()] },
   });
-  const lineup = await client.channels.getChannels();
-  const [event] = await client.guide.getEvents(lineup, buildRangeFromNow(5, 6));
+  const channelList = await client.channels.getChannels();
+  const [event] = await client.guide.getEvents(channelList, buildRangeFromNow(5, 6));
   const [rule] = await client.recordings.getSeriesRules();
   const entries = await client.recordings.getRecordings();
   const uuids = Object.fromEntries(
     entries.map(({ status, uuid }) => [status, uuid]),
   ) as Scenario['uuids'];
   server.clearRequests();
-  return { ...client, server, lineup, event: event!, rule: rule!, uuids };
+  return { ...client, server, channelList, event: event!, rule: rule!, uuids };
 }
 
 afterEach(() => jest.useRealTimers());

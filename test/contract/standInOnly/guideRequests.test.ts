@@ -1,5 +1,7 @@
 import { createChannel, createEvent, generateData, getNowSeconds } from '@test/standInServer';
 
+import { SECONDS_PER_DAY } from '@/configs/time';
+
 import {
   API_VERSIONS,
   buildLogin,
@@ -9,14 +11,13 @@ import {
 } from '../support/connections';
 import { buildRangeFromNow } from '../support/describeContract';
 
-const DAY_SECONDS = 86_400;
 
-const first = createChannel({ name: 'First', number: 1 });
-const second = createChannel({ name: 'Second', number: 2 });
-const third = createChannel({ name: 'Third', number: 3 });
+const firstChannel = createChannel({ name: 'First', number: 1 });
+const secondChannel = createChannel({ name: 'Second', number: 2 });
+const thirdChannel = createChannel({ name: 'Third', number: 3 });
 
 /** Each channel has one event, which has the channel's name as its title. */
-function createLineup(channels = [first, second, third]) {
+function createGuideData(channels = [firstChannel, secondChannel, thirdChannel]) {
   return {
     channels: channels.map(channel => ({ ...channel })),
     events: channels.map(({ uuid, name }) => createEvent({ channelUuid: uuid, title: name })),
@@ -29,7 +30,7 @@ function listTitles(events: { title: string }[]): string[] {
 
 describe.each(SUPPORTED_VERSIONS)('guide on %s', version => {
   it('finds the events of a channel that was renamed since the last start', async () => {
-    const { server, client } = await startAndConnect({ version, data: createLineup() });
+    const { server, client } = await startAndConnect({ version, data: createGuideData() });
     const cachedChannels = (await client.channels.getChannels()).slice(0, 2);
     server.state.channels[0]!.name = 'Renamed';
     const nextClient = await connectTvServer(buildLogin(server));
@@ -40,7 +41,7 @@ describe.each(SUPPORTED_VERSIONS)('guide on %s', version => {
   });
 
   it('shows no other events under a channel that the server has just deleted', async () => {
-    const { server, client } = await startAndConnect({ version, data: createLineup() });
+    const { server, client } = await startAndConnect({ version, data: createGuideData() });
     const [deletedChannel] = await client.channels.getChannels();
     server.state.channels.shift();
 
@@ -49,10 +50,10 @@ describe.each(SUPPORTED_VERSIONS)('guide on %s', version => {
 
   it('keeps an event without a title, and one with a control character', async () => {
     const events = [
-      createEvent({ channelUuid: first.uuid, title: '' }),
-      createEvent({ channelUuid: first.uuid, title: 'Quiz', description: 'a\u0019b' }),
+      createEvent({ channelUuid: firstChannel.uuid, title: '' }),
+      createEvent({ channelUuid: firstChannel.uuid, title: 'Quiz', description: 'a\u0019b' }),
     ];
-    const { client } = await startAndConnect({ version, data: { channels: [first], events } });
+    const { client } = await startAndConnect({ version, data: { channels: [firstChannel], events } });
 
     const result = await client.guide.getEvents(
       await client.channels.getChannels(),
@@ -73,11 +74,11 @@ describe.each(SUPPORTED_VERSIONS)('guide on %s', version => {
     ['spin-off', 'The Spin-off'],
     ['<b>x</b> %s {{count}}', "<b>x</b> %s {{count}} '); --"],
   ])('finds only the literal match of "%s", a week ahead', async (text, title) => {
-    const start = getNowSeconds() + 7 * DAY_SECONDS;
+    const start = getNowSeconds() + 7 * SECONDS_PER_DAY;
     const events = [title, 'MASH', 'Cooking', 'News HD 1'].map(eventTitle =>
-      createEvent({ channelUuid: first.uuid, title: eventTitle, start }),
+      createEvent({ channelUuid: firstChannel.uuid, title: eventTitle, start }),
     );
-    const { client } = await startAndConnect({ version, data: { channels: [first], events } });
+    const { client } = await startAndConnect({ version, data: { channels: [firstChannel], events } });
 
     expect(
       listTitles(await client.guide.searchEvents({ text, scope: 'title', limit: 100 })),
@@ -87,11 +88,11 @@ describe.each(SUPPORTED_VERSIONS)('guide on %s', version => {
 
 describe.each(API_VERSIONS)('guide requests on %s', version => {
   it('separates channels that have the same name', async () => {
-    const data = createLineup([first, second, { ...third, name: 'First' }]);
+    const data = createGuideData([firstChannel, secondChannel, { ...thirdChannel, name: 'First' }]);
     const { client } = await startAndConnect({ version, data });
 
     const events = await client.guide.getEvents(
-      [first, second].map(({ uuid, name }) => ({ uuid, name, tagUuids: [] })),
+      [firstChannel, secondChannel].map(({ uuid, name }) => ({ uuid, name, tagUuids: [] })),
       buildRangeFromNow(0, 3),
     );
 

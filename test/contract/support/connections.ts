@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { createNodeHttp } from '@test/support/createNodeHttp';
 
 import type { ServerLogin } from '@/models/server';
 import { createTvServerConnector } from '@/services/tvheadend';
@@ -11,7 +11,7 @@ import { startTestServer } from '@test/support/startTestServer';
 export const API_VERSIONS: StandInVersion[] = ['4.0', '4.2', '4.3'];
 export const SUPPORTED_VERSIONS: StandInVersion[] = ['3.2', '3.4', ...API_VERSIONS];
 
-const http = axios.create({ proxy: false });
+const http = createNodeHttp();
 
 export const connectTvServer = createTvServerConnector(http);
 

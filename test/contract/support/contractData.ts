@@ -9,7 +9,8 @@ import {
   type StandInData,
 } from '@test/standInServer';
 
-const HOUR_SECONDS = 3_600;
+import { SECONDS_PER_HOUR } from '@/configs/time';
+
 const EVENTS_PER_CHANNEL = 72;
 const TITLES = ['Evening News', 'M*A*S*H', 'C++', 'News (HD) +1', 'Über uns', 'Spin-off'];
 
@@ -22,12 +23,12 @@ export function createContractData(): Partial<StandInData> {
     createChannel({ name: 'Österreich Süd', number: 2, tagUuids: [tag.uuid] }),
     createChannel({ name: 'Aurora One', number: 1, icon: 'imagecache/1' }),
   ];
-  const firstStart = getNowSeconds() - HOUR_SECONDS / 4;
+  const firstStart = getNowSeconds() - SECONDS_PER_HOUR / 4;
   const events = channels.flatMap((channel, channelIndex) =>
     Array.from({ length: EVENTS_PER_CHANNEL }, (_, eventIndex) =>
       createEvent({
         channelUuid: channel.uuid,
-        start: firstStart + eventIndex * HOUR_SECONDS,
+        start: firstStart + eventIndex * SECONDS_PER_HOUR,
         title: TITLES[(channelIndex + eventIndex) % TITLES.length],
         description: `Edition ${eventIndex} of the programme.`,
       }),

@@ -1,3 +1,4 @@
+import { SECONDS_PER_HOUR } from '@/configs/time';
 import type { Channel } from '@/models/channel';
 import type { EpgEvent, TimeRange } from '@/models/epgEvent';
 import type { ServerLogin } from '@/models/server';
@@ -8,7 +9,6 @@ import { getNowSeconds, type StandInOptions } from '@test/standInServer';
 import { buildLogin, connectTvServer, startServer, SUPPORTED_VERSIONS } from './connections';
 import { createContractData } from './contractData';
 
-const HOUR_SECONDS = 3_600;
 const SAMPLE_CHANNEL_COUNT = 20;
 
 /** Filled before each test. */
@@ -98,8 +98,8 @@ export function describeContract(
 export function buildRangeFromNow(startHours: number, stopHours: number): TimeRange {
   const nowSeconds = getNowSeconds();
   return {
-    start: nowSeconds + startHours * HOUR_SECONDS,
-    stop: nowSeconds + stopHours * HOUR_SECONDS,
+    start: nowSeconds + startHours * SECONDS_PER_HOUR,
+    stop: nowSeconds + stopHours * SECONDS_PER_HOUR,
   };
 }
 

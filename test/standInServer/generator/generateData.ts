@@ -1,3 +1,5 @@
+import { secondsInHour } from 'date-fns/constants';
+
 import { createChannel, createMux, createRecording, deriveUuid, getNowSeconds } from '../builders';
 import type {
   StandInChannel,
@@ -12,7 +14,6 @@ import { GeneratedGuide } from './GeneratedGuide';
 import { generateName, generateProgrammes } from './programmes';
 import { getItem, Random } from './Random';
 
-const HOUR_SECONDS = 3600;
 const MUXES_PER_NETWORK = 300;
 const TAG_NAMES = ['Entertainment', 'News', 'Films', 'Sport', 'Kids', 'Music', 'Factual', 'Local'];
 /** Of every 20 recordings, 2 are scheduled, 2 failed and the rest completed. */
@@ -51,7 +52,7 @@ function generateRecording(
   firstStart: number,
 ): StandInRecording {
   const state = RECORDING_STATES[index % RECORDING_CYCLE_LENGTH] ?? 'completed';
-  const offsetSeconds = (index + 2) * HOUR_SECONDS;
+  const offsetSeconds = (index + 2) * secondsInHour;
   return createRecording({
     ...programme,
     uuid: deriveUuid(`recording ${index}`),
@@ -92,7 +93,7 @@ export function generateData({
   nowSeconds = getNowSeconds(),
 }: DataSize = {}): GeneratedData {
   const random = new Random(seed);
-  const firstStart = nowSeconds - (nowSeconds % HOUR_SECONDS);
+  const firstStart = nowSeconds - (nowSeconds % secondsInHour);
   const programmes = generateProgrammes(random);
   const channels = generateList(channelCount, index => generateChannel(random, index));
   const channelUuids = channels.map(channel => channel.uuid);

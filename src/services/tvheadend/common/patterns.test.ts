@@ -1,8 +1,8 @@
+import { assertProperty } from '@test/support/assertProperty';
 import fc from 'fast-check';
 
 import { buildExactPattern, buildSearchPattern, escapePattern, unescapePattern } from './patterns';
 
-const PROPERTY_OPTIONS = { seed: 9981, numRuns: 300 };
 
 const anyText = fc.oneof(
   fc.string(),
@@ -36,51 +36,43 @@ describe('buildSearchPattern', () => {
   });
 
   it('matches any text exactly, and no longer text', () => {
-    fc.assert(
+    assertProperty(
       fc.property(anyText, text => {
         const pattern = new RegExp(buildSearchPattern({ text, scope: 'exactTitle' }), 'u');
 
         expect([pattern.test(text), pattern.test(`${text}x`)]).toEqual([true, false]);
-      }),
-      PROPERTY_OPTIONS,
-    );
+      }));
   });
 });
 
 describe('escapePattern', () => {
   it('escapes only the metacharacters that POSIX and PCRE share', () => {
-    fc.assert(
+    assertProperty(
       fc.property(anyText, text => {
         expect(escapePattern(text).replace(/\\[\\^$.|?*+()[\]{}]/g, '')).not.toContain('\\');
-      }),
-      PROPERTY_OPTIONS,
-    );
+      }));
   });
 });
 
 describe('unescapePattern', () => {
   it('recovers any escaped text, with or without anchors', () => {
-    fc.assert(
+    assertProperty(
       fc.property(anyText, text => {
         const patterns = [escapePattern(text), `^${escapePattern(text)}$`];
 
         expect(patterns.map(unescapePattern)).toEqual([text, text]);
-      }),
-      PROPERTY_OPTIONS,
-    );
+      }));
   });
 });
 
 describe('buildExactPattern', () => {
   it('matches the given texts and no other', () => {
-    fc.assert(
+    assertProperty(
       fc.property(fc.array(anyText, { minLength: 1 }), anyText, (texts, otherText) => {
         const pattern = new RegExp(buildExactPattern(texts), 'u');
 
         expect(texts.every(text => pattern.test(text))).toBe(true);
         expect(pattern.test(otherText)).toBe(texts.includes(otherText));
-      }),
-      PROPERTY_OPTIONS,
-    );
+      }));
   });
 });

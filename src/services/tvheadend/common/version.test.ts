@@ -1,8 +1,8 @@
+import { assertProperty } from '@test/support/assertProperty';
 import fc from 'fast-check';
 
 import { formatVersion, isAtLeast, parseVersion } from './version';
 
-const PROPERTY_OPTIONS = { seed: 9981 };
 
 describe('parseVersion', () => {
   it.each([
@@ -24,7 +24,7 @@ describe('parseVersion', () => {
       patch: fc.option(fc.nat(9999), { nil: undefined }),
     });
 
-    fc.assert(
+    assertProperty(
       fc.property(
         version,
         fc.constantFrom('-', '~', '+'),
@@ -32,18 +32,14 @@ describe('parseVersion', () => {
         (expected, separator, suffix) => {
           expect(parseVersion(formatVersion(expected) + separator + suffix)).toEqual(expected);
         },
-      ),
-      PROPERTY_OPTIONS,
-    );
+      ));
   });
 
   it('never throws', () => {
-    fc.assert(
+    assertProperty(
       fc.property(fc.string({ unit: 'binary' }), text => {
         expect(() => parseVersion(text)).not.toThrow();
-      }),
-      PROPERTY_OPTIONS,
-    );
+      }));
   });
 });
 

@@ -1,8 +1,8 @@
+import { assertProperty } from '@test/support/assertProperty';
 import fc from 'fast-check';
 
 import { parseChallenge } from './challenge';
 
-const PROPERTY_OPTIONS = { seed: 9981 };
 
 function quoteValue(value: string): string {
   return `"${value.replace(/["\\]/g, '\\$&')}"`;
@@ -54,14 +54,12 @@ describe('parseChallenge', () => {
       opaque: fc.string(),
     });
 
-    fc.assert(
+    assertProperty(
       fc.property(order, values, (names, expected) => {
         const parameters = names.map(name => `${name}=${quoteValue(expected[name])}`);
 
         expect(parseChallenge(`Digest ${parameters.join(', ')}`)).toMatchObject({ ...expected });
-      }),
-      PROPERTY_OPTIONS,
-    );
+      }));
   });
 
   it('never throws', () => {
@@ -70,11 +68,9 @@ describe('parseChallenge', () => {
       fc.string(),
     );
 
-    fc.assert(
+    assertProperty(
       fc.property(fc.array(fragment), fragments => {
         expect(() => parseChallenge(fragments.join(''))).not.toThrow();
-      }),
-      PROPERTY_OPTIONS,
-    );
+      }));
   });
 });

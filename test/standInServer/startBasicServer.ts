@@ -1,11 +1,12 @@
 import { TEST_LOGINS } from '@dev/credentials';
+import { startTestServer } from '@test/support/startTestServer';
 
-import { startStandInServer, type StandInServer } from './startStandInServer';
+import type { StandInServer } from './startStandInServer';
 import type { StandInOptions } from './types';
 
-const servers: StandInServer[] = [];
 
-export interface TestServer extends StandInServer {
+
+export interface BasicServer extends StandInServer {
   /** Sends a GET request with the admin's Basic credentials. */
   get(path: string, params?: object, headers?: Record<string, string>): Promise<Response>;
   getJson(path: string, params?: object): Promise<unknown>;
@@ -18,17 +19,14 @@ export function createBasicHeaders({ username, password } = TEST_LOGINS.admin): 
 }
 
 /** Starts a server that accepts Basic credentials unless `options.authMode` says otherwise. */
-export async function startTestServer(options: StandInOptions = {}): Promise<TestServer> {
-  const server = await startStandInServer({ authMode: 'basic', ...options });
-  servers.push(server);
-  const get: TestServer['get'] = (path, params = {}, headers = createBasicHeaders()) => {
+export async function startBasicServer(options: StandInOptions = {}): Promise<BasicServer> {
+  const server = await startTestServer({ authMode: 'basic', ...options });
+  
+  const get: BasicServer['get'] = (path, params = {}, headers = createBasicHeaders()) => {
     const query = new URLSearchParams(params as Record<string, string>).toString();
     return fetch(`${server.url}${path}${query && `?${query}`}`, { headers, redirect: 'manual' });
   };
-  const getJson: TestServer['getJson'] = async (path, params) => (await get(path, params)).json();
+  const getJson: BasicServer['getJson'] = async (path, params) => (await get(path, params)).json();
   return Object.assign(server, { get, getJson });
 }
 
-export async function stopTestServers(): Promise<void> {
-  await Promise.all(servers.splice(0).map(server => server.stop()));
-}
