@@ -17,7 +17,7 @@ export default defineConfig({
   use: {
     launchOptions: { executablePath: findChromiumPath() },
     locale: 'en-GB',
-timezoneId: TIME_ZONE,
+    timezoneId: TIME_ZONE,
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

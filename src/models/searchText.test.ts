@@ -56,7 +56,8 @@ describe('splitAtMatch', () => {
         const parts = splitAtMatch(text, 'news');
 
         expect(`${parts?.before}${parts?.match}${parts?.after}`).toBe(cleanSearchText(text));
-      }));
+      }),
+    );
   });
 });
 

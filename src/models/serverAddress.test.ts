@@ -4,7 +4,6 @@ import fc from 'fast-check';
 import { buildBaseUrl } from './server';
 import { normalizeWebRoot, parseAddress, parsePort } from './serverAddress';
 
-
 describe('parseAddress', () => {
   it.each([
     ['http://tv.local:9981/', { protocol: 'http', host: 'tv.local', port: 9981, webRoot: '' }],
@@ -48,7 +47,8 @@ describe('parseAddress', () => {
     assertProperty(
       fc.property(addresses, address => {
         expect(parseAddress(`${buildBaseUrl(address)}/`)).toEqual({ ...address });
-      }));
+      }),
+    );
   });
 
   it('never returns a host that contains URL syntax', () => {

@@ -1,4 +1,3 @@
-
 import { TEST_LOGINS, WRONG_PASSWORD } from '@dev/credentials';
 import { createChannel } from '@test/standInServer';
 import { launchApp, press, renderApp, typeText } from '@test/support/renderApp';
@@ -167,7 +166,9 @@ describe('a failed test', () => {
   });
 
   it('recognises a web server that is not Tvheadend', async () => {
-    const webServer = await startHttpServer((_request, response) => response.end('<title>Router</title>'));
+    const webServer = await startHttpServer((_request, response) =>
+      response.end('<title>Router</title>'),
+    );
     await renderApp();
     await fillFirstServer(`${webServer.host}:${webServer.port}`);
 
@@ -176,7 +177,8 @@ describe('a failed test', () => {
     expect(await screen.findByText('This isn’t a Tvheadend server')).toBeVisible();
   });
 
-  it('lets an unreachable server be saved after a confirmation', async () => { const server = await startTestServer({ isOff: true });
+  it('lets an unreachable server be saved after a confirmation', async () => {
+    const server = await startTestServer({ isOff: true });
     await renderApp();
     await fillFirstServer(server.url);
 

@@ -8,6 +8,7 @@ import {
 } from '@test/standInServer';
 import { openPlaySheet } from '@test/support/openPlaySheet';
 import { press, renderApp } from '@test/support/renderApp';
+import { waitForState } from '@test/support/startTestRuntime';
 import { startTestServer } from '@test/support/startTestServer';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -68,7 +69,8 @@ describe('stream profiles', () => {
   });
 
   it('has no picker on 3.x', async () => {
-    await renderPlaySheet({}, { version: '3.4' });
+    const { runtime } = await renderPlaySheet({}, { version: '3.4' });
+    await waitForState(runtime, state => state.playTargets.profiles.fetchTime !== undefined);
 
     expect(screen.queryByText('Stream profile')).not.toBeOnTheScreen();
   });

@@ -14,7 +14,6 @@ import { getUnixTime } from 'date-fns';
 
 import { SECONDS_PER_HOUR } from '@/configs/time';
 
-
 async function renderChannels(data, options = {}) {
   const server = await startTestServer({ data });
   const app = await renderApp({ server, ...options });
@@ -104,7 +103,7 @@ describe('a row', () => {
 
   it('opens the schedule, grouped by day', async () => {
     setClock(new Date(2027, 0, 11, 14, 37));
-const noonTomorrow = getUnixTime(new Date(2027, 0, 12, 12));
+    const noonTomorrow = getUnixTime(new Date(2027, 0, 12, 12));
     const events = [
       createEvent({ channelUuid: channel.uuid, title: 'Weather', start: noonTomorrow }),
     ];

@@ -15,7 +15,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { minutesInDay } from 'date-fns/constants';
 
 const RUNNING_EVENT = createGuideEvent('Harbour Street', 0, 90);
-const EVENTS = [RUNNING_EVENT, createGuideEvent('Tuesday Matinee', minutesInDay, minutesInDay + 90)];
+const EVENTS = [
+  RUNNING_EVENT,
+  createGuideEvent('Tuesday Matinee', minutesInDay, minutesInDay + 90),
+];
 
 async function openLoadedGuide() {
   const result = await openGuide({ data: { events: EVENTS } });

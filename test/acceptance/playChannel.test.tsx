@@ -1,5 +1,14 @@
 import { TEST_LOGINS } from '@dev/credentials';
-import {CHANNELS, emitVideoEvents, findControl, LANDSCAPE_WINDOW, playChannel, pressControl, renderPlayerApp, waitForStream} from '@test/support/playerSteps';
+import {
+  CHANNELS,
+  emitVideoEvents,
+  findControl,
+  LANDSCAPE_WINDOW,
+  playChannel,
+  pressControl,
+  renderPlayerApp,
+  waitForStream,
+} from '@test/support/playerSteps';
 import { changeAppState, press, resizeWindow } from '@test/support/renderApp';
 import { setClock } from '@test/support/setClock';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -26,8 +35,8 @@ async function failToTune() {
 
 describe('start', () => {
   it('sends at most one request between the tap on Play and the stream request', async () => {
-// The start of a new guide block during the test would add a request.
-setClock(new Date('2027-01-11T14:37Z'));
+    // The start of a new guide block during the test would add a request.
+    setClock(new Date('2027-01-11T14:37Z'));
     const app = await renderPlayerApp();
     // The channel list has no request left once it has loaded the hours after the current one.
     await waitFor(() => {

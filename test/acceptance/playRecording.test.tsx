@@ -89,8 +89,7 @@ describe('a recording that another client left at 10:00', () => {
 });
 
 describe('seeking', () => {
-afterEach(() => jest.useRealTimers());
-
+  afterEach(() => jest.useRealTimers());
 
   it('skips forward 30 seconds and back 10', async () => {
     const { stream } = await playRecordingAt(100);

@@ -108,7 +108,7 @@ describe('with a database that cannot be written', () => {
 
 it('offers a way back after a render error', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-addCleanup(() => consoleError.mockRestore());
+  addCleanup(() => consoleError.mockRestore());
   const { videoEngines } = await renderApp({
     server: await startServer(),
     services: { reportError: jest.fn() },
@@ -122,5 +122,4 @@ addCleanup(() => consoleError.mockRestore());
   await press('Retry');
 
   await waitFor(async () => expect(await findPlayButton()).toBeVisible());
-  
 });

@@ -17,7 +17,10 @@ import { SECONDS_PER_DAY } from '@/configs/time';
 const channel = createChannel({ name: 'Aurora One' });
 const otherChannel = createChannel({ name: 'Arena', number: 2 });
 const event = createEvent({ channelUuid: channel.uuid, title: 'Evening News' });
-const repeat = createEvent({ channelUuid: otherChannel.uuid, start: event.start + SECONDS_PER_DAY });
+const repeat = createEvent({
+  channelUuid: otherChannel.uuid,
+  start: event.start + SECONDS_PER_DAY,
+});
 const overlappingEvent = createEvent({ channelUuid: otherChannel.uuid, title: 'Cup Night' });
 
 function startServer(data: Partial<StandInData> = {}, options: StandInOptions = {}) {

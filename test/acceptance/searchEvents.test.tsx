@@ -127,7 +127,7 @@ describe('the results', () => {
 
   it('groups the running events first and the others by day', async () => {
     setClock(new Date(2027, 0, 11, 14, 37));
-const start = getUnixTime(new Date(2027, 0, 12, 12));
+    const start = getUnixTime(new Date(2027, 0, 12, 12));
     await renderApp({ server: await startServer([createRunningNews(), { start }]) });
 
     await searchFor('news');

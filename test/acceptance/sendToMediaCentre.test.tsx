@@ -1,8 +1,6 @@
-import {ANONYMOUS_LOGIN, MEDIA_CENTRE_LOGIN, WRONG_PASSWORD} from '@dev/credentials';
+import { ANONYMOUS_LOGIN, MEDIA_CENTRE_LOGIN, WRONG_PASSWORD } from '@dev/credentials';
 import { createChannel } from '@test/standInServer';
-import { createTestDevice,
-  saveActiveServer,
-} from '@test/support/createTestDevice';
+import { createTestDevice, saveActiveServer } from '@test/support/createTestDevice';
 import { openPlaySheet } from '@test/support/openPlaySheet';
 import { launchApp, press } from '@test/support/renderApp';
 import { saveTestMediaCentre, startTestMediaCentre } from '@test/support/startTestMediaCentre';

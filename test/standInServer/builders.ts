@@ -14,7 +14,6 @@ import type {
   StandInTag,
 } from './types';
 
-
 let lastId = 0;
 
 function createId(): number {

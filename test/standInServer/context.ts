@@ -31,7 +31,6 @@ const DEFAULT_SETTINGS: StandInSettings = {
   isOff: false,
   hasNoFreeTuner: false,
   idlePollMs: 10_000,
-  maxRecordedRequests: 10_000,
   getNowMs: () => Date.now(),
 };
 

@@ -70,6 +70,9 @@ const CASES = [
 /** Texts that a row has only when the guide supplied them, which some captured rows lack. */
 const OPTIONAL_FIELDS = /\.(description|subtitle|chicon)\b/;
 
+/** The adapter of the 3.2 capture was idle, and 3.2 sends this field only for a tuned one. */
+const TUNED_ADAPTER_FIELD = '.entries[].currentMux: string';
+
 /** Lists each leaf with its type, as in ".entries[].name: string". */
 function listFields(value, path = '') {
   if (Array.isArray(value)) {
@@ -81,12 +84,13 @@ function listFields(value, path = '') {
   return [`${path}: ${typeof value}`];
 }
 
-
-
 describe.each(CASES)('%s %s', (release, fixtureName, path) => {
   it('sends only fields and types that the real server sent', async () => {
     const server = await startBasicServer({ version: release.slice(0, 3), data });
-    const capturedFields = listFields(JSON.parse(readFixture(release, fixtureName)));
+    const capturedFields = [
+      ...listFields(JSON.parse(readFixture(release, fixtureName))),
+      TUNED_ADAPTER_FIELD,
+    ];
 
     const fields = listFields(await server.getJson(path));
 

@@ -13,8 +13,6 @@ const event = createEvent({ channelUuid: channel.uuid });
 const recording = createRecording();
 const data = { channels: [channel], events: [event], recordings: [recording] };
 
-
-
 describe('authentication', () => {
   it.each([
     ['4.0', 200],

@@ -3,12 +3,13 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 
+import { emitInputStatus } from './api/status';
 import { createContext } from './context';
 import { createApp } from './http/createApp';
 import { addFault, removeFault, type Fault } from './http/faults';
 import type { RecordedRequest } from './http/recordRequests';
 import { emitLogLine } from './model/notifications';
-import type { StandInData, StandInOptions, StandInSettings } from './types';
+import type { StandInData, StandInInput, StandInOptions, StandInSettings } from './types';
 
 const LOOPBACK_HOST = '127.0.0.1';
 
@@ -33,6 +34,8 @@ export interface StandInServer {
   restart(): Promise<void>;
   /** Sends `text`, prefixed with a timestamp, to the existing comet mailboxes. */
   emitLogLine(text: string): void;
+  /** Sends the `input_status` message that a real 4.x server sends each second for a tuned input. */
+  emitInputStatus(input: StandInInput): void;
   expireNonces(): void;
   expireTickets(): void;
   closeStreams(): void;
@@ -99,6 +102,7 @@ export async function startStandInServer(options: StandInOptions = {}): Promise<
       await start();
     },
     emitLogLine: text => emitLogLine(context, text),
+    emitInputStatus: input => emitInputStatus(context, input),
     expireNonces: () => context.nonces.clear(),
     expireTickets: () => context.tickets.clear(),
     closeStreams: () => context.openStreams.forEach(stream => stream.close()),

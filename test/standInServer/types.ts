@@ -3,8 +3,6 @@
 export interface StandInTag {
   uuid: string;
   name: string;
-  /** Omitted from the 4.x tag lists, although channels still reference it. */
-  isInternal?: boolean;
 }
 
 export interface StandInChannel {
@@ -18,8 +16,6 @@ export interface StandInChannel {
   isDisabled?: boolean;
   /** MPEG-TS file that the live stream loops. The default is the built-in clip. */
   clipPath?: string;
-  /** Makes the stream request close the socket without a response. */
-  streamFailure?: 'noFreeTuner' | 'sourceDown';
 }
 
 /** The part of an event that does not depend on its channel and time. */
@@ -72,7 +68,6 @@ export interface GuideSource {
 export type StandInRecordingState =
   | 'scheduled'
   | 'recording'
-  | 'waitingForStream'
   | 'completed'
   // Failed, with a file.
   | 'aborted'
@@ -156,9 +151,6 @@ export interface StandInInput {
   signalScale: SignalScale;
   snr: number;
   snrScale: SignalScale;
-  bitErrorCount?: number;
-  uncorrectedBlockCount?: number;
-  transportErrorCount?: number;
   continuityErrorCount?: number;
 }
 
@@ -202,8 +194,6 @@ export interface StandInData {
   inputs: StandInInput[];
   /** Open streams and running recordings are reported in addition to these. */
   subscriptions: StandInSubscription[];
-  /** The default is the list of the selected version. */
-  profiles?: StandInProfile[];
   /** A file path or the bytes of each `imagecache/N`. */
   images: Record<number, string | Uint8Array>;
   diskSpace: StandInDiskSpace;
@@ -248,8 +238,6 @@ export interface StandInSettings {
   hasNoFreeTuner: boolean;
   /** How long a comet poll without messages stays open. */
   idlePollMs: number;
-  /** How many of the newest requests `requests` retains. */
-  maxRecordedRequests: number;
   /** The server's clock, in epoch milliseconds. */
   getNowMs: () => number;
 }

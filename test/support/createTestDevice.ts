@@ -60,8 +60,6 @@ export interface SavedServerOptions extends Partial<Server> {
   login?: TestLogin;
 }
 
-
-
 /** Stores `standIn` as the active server, as if it had been added in an earlier launch. */
 export async function saveActiveServer(
   { services }: TestDevice,

@@ -6,7 +6,6 @@ import { selectRecordingList, selectSeriesRuleList } from '@/store/recordings/se
 import { createDeviceWithServer, type TestDevice } from './createTestDevice';
 import { startTestRuntime, waitForState } from './startTestRuntime';
 
-
 export function waitForRecordings(runtime: AppRuntime): Promise<void> {
   return waitForState(
     runtime,

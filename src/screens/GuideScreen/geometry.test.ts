@@ -33,7 +33,8 @@ it('covers the visible time at any horizontal offset', () => {
       expect(getOffsetX(geometry, stop)).toBeGreaterThanOrEqual(
         offsetX + size.width - geometry.columnWidth,
       );
-    }));
+    }),
+  );
 });
 
 it('covers the last visible row at any vertical offset', () => {
@@ -45,7 +46,8 @@ it('covers the last visible row at any vertical offset', () => {
       const { lastRowIndex } = calculateViewport(geometry, position, size, 5000);
 
       expect((lastRowIndex + 1) * geometry.rowHeight).toBeGreaterThanOrEqual(offsetY + size.height);
-    }));
+    }),
+  );
 });
 
 it('shows the last rows when the list becomes shorter than the position', () => {

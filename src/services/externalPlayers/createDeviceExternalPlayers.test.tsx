@@ -13,7 +13,10 @@ jest.mock('expo-intent-launcher', () => ({
 jest.mock('expo-linking', () => ({ canOpenURL: jest.fn(), openURL: jest.fn() }));
 
 const USER_INFO = `${TEST_LOGINS.plus.username}:${encodeURIComponent(TEST_LOGINS.plus.password)}`;
-const STREAM = { url: `http://${USER_INFO}@tv.local:9981/stream/channel/1?profile=pass`, title: 'News' };
+const STREAM = {
+  url: `http://${USER_INFO}@tv.local:9981/stream/channel/1?profile=pass`,
+  title: 'News',
+};
 const ENCODED_URL = encodeURIComponent(STREAM.url);
 
 function createPlayersOn(platform: 'ios' | 'android') {

@@ -5,7 +5,7 @@ import { createNodeHttp } from '@test/support/createNodeHttp';
 import { startHttpServer } from '@test/support/startHttpServer';
 import { startTestMediaCentre } from '@test/support/startTestMediaCentre';
 
-import {ANONYMOUS_LOGIN, MEDIA_CENTRE_LOGIN, TEST_LOGINS, WRONG_PASSWORD} from '@dev/credentials';
+import { ANONYMOUS_LOGIN, MEDIA_CENTRE_LOGIN, TEST_LOGINS, WRONG_PASSWORD } from '@dev/credentials';
 import { type FakeMediaCentreOptions } from '@test/fakeMediaCentre';
 
 import { createKodiClient } from './createKodiClient';
@@ -19,19 +19,23 @@ const TIMING = {
 };
 
 const client = createKodiClient(createNodeHttp(), TIMING);
-const singlePollClient = createKodiClient(createNodeHttp(), { ...TIMING, confirmationTimeoutMs: 0 });
-
+const singlePollClient = createKodiClient(createNodeHttp(), {
+  ...TIMING,
+  confirmationTimeoutMs: 0,
+});
 
 async function startKodi(options?: FakeMediaCentreOptions) {
   const kodi = await startTestMediaCentre(options);
-  return { kodi, login: { host: kodi.host, port: kodi.port, ...(options?.login ?? ANONYMOUS_LOGIN) } };
+  return {
+    kodi,
+    login: { host: kodi.host, port: kodi.port, ...(options?.login ?? ANONYMOUS_LOGIN) },
+  };
 }
 
 async function startOtherServer(handleRequest: RequestListener) {
   const { host, port } = await startHttpServer(handleRequest);
   return { host, port, ...ANONYMOUS_LOGIN };
 }
-
 
 describe('getInfo', () => {
   it('returns the product name and version', async () => {

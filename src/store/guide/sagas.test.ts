@@ -27,7 +27,6 @@ async function startGuideRuntime(channelCount = 60) {
   setClock(START_TIME);
   const server = await startTestServer({
     data: generateData({ channelCount, dayCount: 7 }),
-    
     // Digest repeats a request when its nonce expires, which would change the request counts.
     authMode: 'basic',
   });

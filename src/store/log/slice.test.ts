@@ -9,7 +9,6 @@ function receiveLines(...logLines: string[]) {
   return notificationsReceived({ mailboxId: 'mailbox', logLines, inputUpdates: [], logCap: 3 });
 }
 
-
 function listShownMessages(state: RootState) {
   return selectShownLogLines(state).map(line => line.message);
 }

@@ -1,11 +1,9 @@
 import { get } from 'node:http';
 
-import {ANONYMOUS_LOGIN, TEST_LOGINS, type TestLogin} from '@dev/credentials';
+import { ANONYMOUS_LOGIN, TEST_LOGINS, type TestLogin } from '@dev/credentials';
 import { createFakeCastService } from '@dev/fakeCastService';
 import { createChannel, type StandInOptions } from '@test/standInServer';
-import { createTestDevice,
-  saveActiveServer,
-} from '@test/support/createTestDevice';
+import { createTestDevice, saveActiveServer } from '@test/support/createTestDevice';
 import { startTestRuntime, waitForState } from '@test/support/startTestRuntime';
 import { startTestServer } from '@test/support/startTestServer';
 

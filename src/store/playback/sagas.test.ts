@@ -21,7 +21,7 @@ const CHANNEL_TARGET = { kind: 'channel', uuid: 'first' };
 /** Starts playback once the recordings have loaded, under fake timers. */
 async function startPlayback(target, { engineId = 'system', recording = RECORDING } = {}) {
   const server = await startTestServer({ data: { recordings: [recording] } });
-const { store } = await startRecordingRuntime(server);
+  const { store } = await startRecordingRuntime(server);
   jest.useFakeTimers();
   store.dispatch(playbackActions.playbackStarted({ target, engineId, positionSeconds: 0 }));
   const getPlayback = () => selectPlayback(store.getState());

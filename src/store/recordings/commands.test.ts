@@ -23,7 +23,10 @@ const CANCEL_PATH = '/api/dvr/entry/cancel';
 
 const channel = createChannel();
 const event = createEvent({ channelUuid: channel.uuid });
-const laterAiring = createEvent({ channelUuid: channel.uuid, start: getNowSeconds() + SECONDS_PER_DAY });
+const laterAiring = createEvent({
+  channelUuid: channel.uuid,
+  start: getNowSeconds() + SECONDS_PER_DAY,
+});
 
 async function startCommandRuntime(recordings: StandInRecording[] = []) {
   const data = { channels: [channel], events: [event, laterAiring], recordings };
@@ -32,7 +35,8 @@ async function startCommandRuntime(recordings: StandInRecording[] = []) {
   return {
     server,
     runtime,
-    runCommand: <Value>(command: () => SagaGenerator<Value>) => runtime.runCommand(command, 'server'),
+    runCommand: <Value>(command: () => SagaGenerator<Value>) =>
+      runtime.runCommand(command, 'server'),
     getRecordings: () => selectRecordings(runtime.store.getState()),
   };
 }
@@ -102,7 +106,8 @@ describe('cancelRecording', () => {
   it.each(['recording', 'completed'] as const)(
     'keeps an entry that is now %s, and shows its new state',
     async state => {
-      const { server, runtime, runCommand, recording, getRecordings } = await startWithScheduledEvent();
+      const { server, runtime, runCommand, recording, getRecordings } =
+        await startWithScheduledEvent();
       server.state.recordings = [{ ...server.state.recordings[0]!, state, fileSizeBytes: 1000 }];
 
       const result = await runCommand(() => cancelRecording(recording.uuid));
@@ -126,7 +131,9 @@ describe('cancelRecording', () => {
 
 describe('deleteRecording', () => {
   it('keeps an entry that is being recorded again', async () => {
-    const { server, runCommand, recording } = await startWithScheduledEvent({ state: 'noFreeTuner' });
+    const { server, runCommand, recording } = await startWithScheduledEvent({
+      state: 'noFreeTuner',
+    });
     server.state.recordings = [{ ...server.state.recordings[0]!, state: 'recording' }];
 
     await runCommand(() => deleteRecording(recording.uuid));
@@ -145,7 +152,9 @@ describe('moveRecording', () => {
   });
 
   it('gives the new entry the padding of the old one', async () => {
-    const { server, runCommand, recording } = await startWithScheduledEvent({ stopExtraMinutes: 30 });
+    const { server, runCommand, recording } = await startWithScheduledEvent({
+      stopExtraMinutes: 30,
+    });
 
     await runCommand(() => moveRecording(recording, laterAiring));
 
@@ -172,7 +181,9 @@ describe('moveRecording', () => {
 });
 
 describe('checkOverlaps', () => {
-  const overlappingRecording = createRecordingOfEvent(createEvent({ channelUuid: 'other', title: 'Cup Night' }));
+  const overlappingRecording = createRecordingOfEvent(
+    createEvent({ channelUuid: 'other', title: 'Cup Night' }),
+  );
 
   it('finds a recording that another client has just scheduled', async () => {
     const { server, runCommand } = await startCommandRuntime();

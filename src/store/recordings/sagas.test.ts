@@ -5,9 +5,7 @@ import {
   createRecordingOfEvent,
 } from '@test/standInServer';
 import { createDeviceWithServer } from '@test/support/createTestDevice';
-import { startRecordingRuntime,
-  waitForRecordings,
-} from '@test/support/startRecordingRuntime';
+import { startRecordingRuntime, waitForRecordings } from '@test/support/startRecordingRuntime';
 import { startTestRuntime, waitForState } from '@test/support/startTestRuntime';
 import { startTestServer } from '@test/support/startTestServer';
 

@@ -81,5 +81,4 @@ it('keeps the saved server and its password when the database cannot be written'
   expect(result.status).toBe('failed');
   expect(await device.services.database.servers.getAll()).toMatchObject([{ name: 'Living room' }]);
   expect(device.passwords.get(server.id)).toBe(TEST_LOGINS.admin.password);
-  
 });

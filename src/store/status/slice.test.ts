@@ -18,7 +18,6 @@ function receiveUpdates(inputUpdates: TunerInput[]) {
   return notificationsReceived({ mailboxId: 'mailbox', logLines: [], inputUpdates, logCap: 500 });
 }
 
-
 it('keeps an input update through an activity poll that omits the inputs', () => {
   const update = { ...FIRST_INPUT, bitsPerSecond: 7_800_000 };
 

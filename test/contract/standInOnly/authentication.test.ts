@@ -1,4 +1,4 @@
-import {ANONYMOUS_LOGIN, TEST_LOGINS, WRONG_PASSWORD} from '@dev/credentials';
+import { ANONYMOUS_LOGIN, TEST_LOGINS, WRONG_PASSWORD } from '@dev/credentials';
 import { createChannel, type StandInOptions, type StandInServer } from '@test/standInServer';
 
 import {

@@ -1,5 +1,5 @@
 import type { StreamTarget } from '@/models/stream';
-import {ANONYMOUS_LOGIN, TEST_LOGINS} from '@dev/credentials';
+import { ANONYMOUS_LOGIN, TEST_LOGINS } from '@dev/credentials';
 import {
   createChannel,
   createMux,
@@ -52,10 +52,7 @@ describe.each(SERVERS)('passwords that need encoding, on %j', options => {
 
 describe('stream URLs', () => {
   it('gives another app the plain URL of a server without a login', async () => {
-    const { server, client } = await startAndConnect(
-      { authMode: 'none', data },
-      ANONYMOUS_LOGIN,
-    );
+    const { server, client } = await startAndConnect({ authMode: 'none', data }, ANONYMOUS_LOGIN);
 
     expect(await client.streams.createExternalUrl(CHANNEL_TARGET)).toBe(
       `${server.url}/stream/channel/${channel.uuid}`,

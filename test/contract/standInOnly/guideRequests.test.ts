@@ -11,7 +11,6 @@ import {
 } from '../support/connections';
 import { buildRangeFromNow } from '../support/describeContract';
 
-
 const firstChannel = createChannel({ name: 'First', number: 1 });
 const secondChannel = createChannel({ name: 'Second', number: 2 });
 const thirdChannel = createChannel({ name: 'Third', number: 3 });
@@ -53,7 +52,10 @@ describe.each(SUPPORTED_VERSIONS)('guide on %s', version => {
       createEvent({ channelUuid: firstChannel.uuid, title: '' }),
       createEvent({ channelUuid: firstChannel.uuid, title: 'Quiz', description: 'a\u0019b' }),
     ];
-    const { client } = await startAndConnect({ version, data: { channels: [firstChannel], events } });
+    const { client } = await startAndConnect({
+      version,
+      data: { channels: [firstChannel], events },
+    });
 
     const result = await client.guide.getEvents(
       await client.channels.getChannels(),
@@ -78,7 +80,10 @@ describe.each(SUPPORTED_VERSIONS)('guide on %s', version => {
     const events = [title, 'MASH', 'Cooking', 'News HD 1'].map(eventTitle =>
       createEvent({ channelUuid: firstChannel.uuid, title: eventTitle, start }),
     );
-    const { client } = await startAndConnect({ version, data: { channels: [firstChannel], events } });
+    const { client } = await startAndConnect({
+      version,
+      data: { channels: [firstChannel], events },
+    });
 
     expect(
       listTitles(await client.guide.searchEvents({ text, scope: 'title', limit: 100 })),

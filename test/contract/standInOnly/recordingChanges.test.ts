@@ -199,6 +199,16 @@ describe.each(['4.2', '4.3'] as const)('entries on %s', version => {
     expect(await recordings.recordEvent(event)).toMatchObject({ uuid: disabledEntry.uuid });
   });
 
+  it('reads the padding of the default DVR profile', async () => {
+    const data = { defaultPadding: { startMinutes: 2, stopMinutes: 15 } };
+    const { client } = await startAndConnect({ version, data });
+
+    expect(await client.recordings.getDefaultPadding()).toEqual({
+      startEarlyMinutes: 2,
+      endLateMinutes: 15,
+    });
+  });
+
   it('reads the position that another client saved', async () => {
     const { entry } = await connectWithEntry(version, { playPositionSeconds: 600 });
 

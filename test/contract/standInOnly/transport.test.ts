@@ -1,4 +1,3 @@
-
 import { createBasicHeaders } from '@test/standInServer/startBasicServer';
 import { startHttpServer } from '@test/support/startHttpServer';
 import axios from 'axios';
@@ -8,16 +7,15 @@ import { sendRequest } from '@/services/tvheadend/http/sendRequest';
 
 import { startServer } from '../support/connections';
 
-
-
-
-
-
-
 describe.each(['http', 'fetch'] as const)('sendRequest with the %s adapter', adapter => {
   function sendGet(baseUrl: string, timeoutMs = 30_000) {
     const http = axios.create({ adapter, proxy: false });
-    return sendRequest(http, baseUrl, { method: 'GET', path: '/', timeoutMs }, createBasicHeaders());
+    return sendRequest(
+      http,
+      baseUrl,
+      { method: 'GET', path: '/', timeoutMs },
+      createBasicHeaders(),
+    );
   }
 
   it('times out while the body is incomplete', async () => {

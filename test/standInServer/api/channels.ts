@@ -1,9 +1,9 @@
 import { deriveUuid } from '../builders';
 import { hasRight, type Call } from '../http/route';
 import { getConfiguredIcon, getEnabledChannels } from '../model/channels';
-import type { StandInChannel, StandInTag, StandInVersion } from '../types';
+import type { StandInChannel, StandInVersion } from '../types';
 import { includeSince } from '../versions';
-import { createGrid, createKeyValueList, type Row } from './grid';
+import { createGrid, type Row } from './grid';
 
 export function formatChannel(version: StandInVersion, channel: StandInChannel): Row {
   const { uuid, icon } = channel;
@@ -36,16 +36,8 @@ export function getChannelGrid(call: Call): object {
   );
 }
 
-export function getChannelList({ context }: Call): object {
-  return createKeyValueList(getEnabledChannels(context));
-}
-
-function getPublicTags({ context }: Call): StandInTag[] {
-  return context.data.tags.filter(tag => !tag.isInternal);
-}
-
 export function getTagGrid(call: Call): object {
-  const rows = getPublicTags(call).map(({ uuid, name }, index) => ({
+  const rows = call.context.data.tags.map(({ uuid, name }, index) => ({
     uuid,
     enabled: true,
     index,
@@ -58,8 +50,4 @@ export function getTagGrid(call: Call): object {
     comment: '',
   }));
   return createGrid(call, rows);
-}
-
-export function getTagList(call: Call): object {
-  return createKeyValueList(getPublicTags(call));
 }

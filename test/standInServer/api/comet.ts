@@ -21,7 +21,7 @@ function formatDiskSpace({ data: { diskSpace } }: ServerContext): object {
   };
 }
 
-export function formatAccess(call: Call): object {
+function formatAccess(call: Call): object {
   const { context, version, access, request } = call;
   return {
     dvr: Number(hasRight(call, 'dvr')),

@@ -1,6 +1,6 @@
 import { getServerSeconds } from '../context';
-import { HttpError, parseListParam, requireValue, type Call } from '../http/route';
-import { getEnabledChannels, selectChannels } from '../model/channels';
+import { type Call } from '../http/route';
+import { selectChannels } from '../model/channels';
 import { Guide } from '../model/guide';
 import { compilePattern } from '../model/patterns';
 import type { GuideQuery, StandInProgramme } from '../types';
@@ -9,19 +9,6 @@ import { formatEvents } from './eventRows';
 import { filterRows, parseFilters, selectPage, sortRows, type GridFilter } from './grid';
 
 const GENRE_GROUP_SIZE = 16;
-const CONTENT_TYPE_NAMES = [
-  '',
-  'Movie / Drama',
-  'News / Current affairs',
-  'Show / Game show',
-  'Sports',
-  "Children's / Youth programs",
-  'Music / Ballet / Dance',
-  'Arts / Culture (without music)',
-  'Social / Political issues / Economics',
-  'Education / Science / Factual topics',
-  'Leisure hobbies',
-];
 
 export function getGenreGroup(genre: number): number {
   return Math.floor(genre / GENRE_GROUP_SIZE);
@@ -89,50 +76,4 @@ export function getEventGrid(call: Call): object {
   const allRows = formatEvents(call, guide, guide.getEvents(eventIds));
   const rows = sortRows(filterRows(version, allRows, rowFilters), params);
   return { totalCount: rows.length, entries: selectPage(rows, params) };
-}
-
-function createEventList(call: Call, guide: Guide, eventIds: number[]): object {
-  const entries = formatEvents(call, guide, guide.getEvents(eventIds));
-  return { totalCount: entries.length, entries };
-}
-
-export function loadEvents(call: Call): object {
-  const eventIds = parseListParam(call.params.eventId).map(Number);
-  return createEventList(call, new Guide(call.context), eventIds);
-}
-
-function findSimilarEvents(
-  call: Call,
-  isSimilar: (event: StandInProgramme, other: StandInProgramme) => boolean,
-): object {
-  if (!isAtLeast(call.version, '4.2')) {
-    throw new HttpError(400);
-  }
-  const guide = new Guide(call.context);
-  const event = guide.getEvent(Number(requireValue(call.params.eventId, 400)));
-  const eventIds = guide.findEventIds({
-    channelUuids: getEnabledChannels(call.context).map(channel => channel.uuid),
-    matchProgramme: other => event !== undefined && isSimilar(event, other),
-  });
-  return createEventList(call, guide, eventIds);
-}
-
-export function getAlternativeEvents(call: Call): object {
-  return findSimilarEvents(
-    call,
-    (event, other) => event.episodeUri !== undefined && other.episodeUri === event.episodeUri,
-  );
-}
-
-export function getRelatedEvents(call: Call): object {
-  return findSimilarEvents(call, (event, other) => {
-    const field = event.seriesLinkUri ? 'seriesLinkUri' : 'title';
-    return isAtLeast(call.version, '4.3') && other[field] === event[field];
-  });
-}
-
-export function getContentTypes(): object {
-  return {
-    entries: CONTENT_TYPE_NAMES.map((val, index) => ({ key: index * GENRE_GROUP_SIZE, val })),
-  };
 }

@@ -65,21 +65,3 @@ export function getMuxGrid(call: Call): object {
     muxes.map(mux => formatMux(call.version, mux, networkNames.get(mux.networkUuid))),
   );
 }
-
-export function getNetworkGrid(call: Call): object {
-  const { networks, muxes } = call.context.data;
-  const rows = networks.map(({ uuid, name }) => {
-    const networkMuxes = muxes.filter(mux => mux.networkUuid === uuid);
-    return {
-      uuid,
-      networkname: name,
-      nid: 0,
-      num_mux: networkMuxes.length,
-      num_svc: networkMuxes.reduce((total, mux) => total + mux.serviceCount, 0),
-      num_chn: networkMuxes.reduce((total, mux) => total + mux.channelCount, 0),
-      scanq_length: networkMuxes.filter(mux => mux.scanState !== 'idle').length,
-      ...includeSince(call.version, '4.3', { enabled: true }),
-    };
-  });
-  return createGrid(call, rows);
-}

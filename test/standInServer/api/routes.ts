@@ -1,12 +1,11 @@
 import { ADMIN, DVR, WEB } from '../auth/routeRights';
 import { resolveAuthMode } from '../auth/users';
-import { sendText } from '../http/responses';
 import { HttpError, type Call, type Route } from '../http/route';
 import { redirectToRoot, redirectToVersionPage, sendVersionPage } from '../http/webInterface';
 import { getProfiles } from '../model/profiles';
 import { createRuleBySeries, getSeriesRuleGrid } from './autorec';
-import { getChannelGrid, getChannelList, getTagGrid, getTagList } from './channels';
-import { formatAccess, pollMailbox } from './comet';
+import { getChannelGrid, getTagGrid } from './channels';
+import { pollMailbox } from './comet';
 import {
   cancelEntry,
   createEntryByEvent,
@@ -16,18 +15,12 @@ import {
   removeEntry,
   stopEntry,
 } from './dvr';
-import {
-  getAlternativeEvents,
-  getContentTypes,
-  getEventGrid,
-  getRelatedEvents,
-  loadEvents,
-} from './epg';
+import { getEventGrid } from './epg';
 import { createKeyValueList } from './grid';
 import { deleteNodes, loadNodes, saveNodes } from './idnode';
 import { MEDIA_ROUTES } from './mediaRoutes';
-import { getMuxGrid, getNetworkGrid } from './muxes';
-import { getConnections, getInputs, getServerInfo, getSubscriptionList } from './status';
+import { getMuxGrid } from './muxes';
+import { getInputs, getServerInfo, getSubscriptionList } from './status';
 
 /** Sends a challenge even where the `*` entry would admit the request. */
 function handleLogin(call: Call): void {
@@ -47,15 +40,8 @@ export const API_ROUTES: Route[] = [
   { path: '/', rights: WEB, handle: redirectToVersionPage },
   { path: '/extjs.html', rights: WEB, handle: sendVersionPage },
   { path: '/login', rights: [], handle: handleLogin },
-  {
-    path: '/ping',
-    rights: [],
-    minVersion: '4.3',
-    handle: ({ response }) => sendText(response, 'text/plain', 'PONG\n'),
-  },
   { path: '/comet/poll', rights: WEB, handle: pollMailbox },
   { path: '/api/serverinfo', rights: WEB, handle: getServerInfo },
-  { path: '/api/access/whoami', rights: WEB, minVersion: '4.3', handle: formatAccess },
   {
     path: '/api/profile/list',
     rights: WEB,
@@ -63,15 +49,9 @@ export const API_ROUTES: Route[] = [
   },
 
   { path: '/api/channel/grid', rights: WEB, handle: getChannelGrid },
-  { path: '/api/channel/list', rights: WEB, handle: getChannelList },
   { path: '/api/channeltag/grid', rights: WEB, handle: getTagGrid },
-  { path: '/api/channeltag/list', rights: WEB, handle: getTagList },
 
   { path: '/api/epg/events/grid', rights: WEB, handle: getEventGrid },
-  { path: '/api/epg/events/load', rights: WEB, handle: loadEvents },
-  { path: '/api/epg/events/alternative', rights: WEB, handle: getAlternativeEvents },
-  { path: '/api/epg/events/related', rights: WEB, handle: getRelatedEvents },
-  { path: '/api/epg/content_type/list', rights: WEB, handle: getContentTypes },
 
   { path: '/api/dvr/entry/grid', rights: DVR, handle: getRecordingGrid },
   ...(['upcoming', 'finished', 'failed', 'removed'] as const).map((grid): Route => ({
@@ -95,9 +75,7 @@ export const API_ROUTES: Route[] = [
 
   { path: '/api/status/inputs', rights: ADMIN, handle: getInputs },
   { path: '/api/status/subscriptions', rights: ADMIN, handle: getSubscriptionList },
-  { path: '/api/status/connections', rights: ADMIN, handle: getConnections },
   { path: '/api/mpegts/mux/grid', rights: ADMIN, handle: getMuxGrid },
-  { path: '/api/mpegts/network/grid', rights: ADMIN, handle: getNetworkGrid },
 
   ...MEDIA_ROUTES,
   { path: '/*path', rights: WEB, handle: rejectUnknownPath },

@@ -6,6 +6,9 @@ import type { Request, RequestHandler, Response } from 'express';
 
 import type { ServerContext } from '../context';
 
+/** Bounds the memory of a server that runs for hours under `npm run dev`. */
+const MAX_RECORDED_REQUEST_COUNT = 10_000;
+
 export type Params = Partial<Record<string, string>>;
 
 export interface RecordedRequest {
@@ -60,7 +63,7 @@ export function recordRequests({ requests, settings }: ServerContext): RequestHa
     });
     response.locals.recordedRequest = recordedRequest;
     requests.push(recordedRequest);
-    requests.splice(0, requests.length - settings.maxRecordedRequests);
+    requests.splice(0, requests.length - MAX_RECORDED_REQUEST_COUNT);
     next();
   };
 }

@@ -29,7 +29,7 @@ export function getChannels(call: Call): object {
     epg_post_end: 0,
     number: Math.trunc(Number(channel.number)),
   }));
-  return { entries: entries.sort((first, second) => first.name.localeCompare(second.name)) };
+  return { entries: entries.sort((first, second) => first.name.localeCompare(second.name, 'en')) };
 }
 
 /** Internal tags are included and not flagged. */

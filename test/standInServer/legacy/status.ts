@@ -41,12 +41,14 @@ export function getAdapters({ context, version }: Call): object {
     services: 0,
     muxes: index === 0 ? getDvbMuxes(context).length : 0,
     initialMuxes: 0,
+    // 3.2 omits the field for an idle adapter.
+    ...includeSince(version, '3.2', { currentMux: input.stream }),
     ...includeSince(version, '3.4', {
       currentMux: input.stream ?? '',
       signal: calculateSignalPercent(input),
       snr: input.snrScale === 2 ? input.snr / 1000 : 0,
-      ber: input.bitErrorCount ?? 0,
-      unc: input.uncorrectedBlockCount ?? 0,
+      ber: 0,
+      unc: 0,
       uncavg: 0,
     }),
   }));

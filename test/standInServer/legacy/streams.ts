@@ -19,8 +19,7 @@ function requireChannel({ context, params }: Call): StandInChannel {
 export function streamChannel(call: Call): void {
   const { context, params, response, version } = call;
   const channel = requireChannel(call);
-  const hasNoService = context.settings.hasNoFreeTuner || channel.streamFailure !== undefined;
-  if (params.mux === 'pass' && hasNoService && version !== '3.4') {
+  if (params.mux === 'pass' && context.settings.hasNoFreeTuner && version !== '3.4') {
     simulateCrash(response);
   } else if (params.mux === 'mpegts') {
     response.destroy();

@@ -30,7 +30,6 @@ interface StreamSource extends StreamFormat {
   name: string;
   channelName?: string;
   clipPath?: string;
-  failure?: StandInChannel['streamFailure'];
 }
 
 function writeInRealTime(response: Response, clipLoop: ClipLoop): void {
@@ -78,10 +77,8 @@ function registerStream(call: Call, source: StreamSource, bytesPerSecond: number
 
 function sendLiveStream(call: Call, source: StreamSource): void {
   const { context, request, response } = call;
-  const failure = context.settings.hasNoFreeTuner ? 'noFreeTuner' : source.failure;
-  if (failure || response.destroyed) {
-    const reason = failure === 'noFreeTuner' ? 'No free adapter' : 'No input detected';
-    emitLogLine(context, `subscription: ${reason} for "${source.name}"`);
+  if (context.settings.hasNoFreeTuner || response.destroyed) {
+    emitLogLine(context, `subscription: No free adapter for "${source.name}"`);
     response.destroy();
     return;
   }
@@ -97,8 +94,8 @@ function sendLiveStream(call: Call, source: StreamSource): void {
 }
 
 export function sendChannelStream(call: Call, channel: StandInChannel, format: StreamFormat): void {
-  const { name, clipPath, streamFailure } = channel;
-  sendLiveStream(call, { ...format, name, channelName: name, clipPath, failure: streamFailure });
+  const { name, clipPath } = channel;
+  sendLiveStream(call, { ...format, name, channelName: name, clipPath });
 }
 
 export function sendMuxStream(call: Call): void {

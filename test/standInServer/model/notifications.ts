@@ -5,7 +5,7 @@ import type { StandInVersion } from '../types';
 import { isAtLeast } from '../versions';
 import type { CometMessage, Mailbox } from './Mailboxes';
 
-const ADMIN_ONLY_CLASSES = ['logmessage', 'subscriptions'];
+const ADMIN_ONLY_CLASSES = ['input_status', 'logmessage', 'subscriptions'];
 
 export function mayReceive(
   version: StandInVersion,

@@ -17,7 +17,7 @@ const PROFILE_NAMES: Partial<Record<StandInVersion, string[]>> = {
   ],
 };
 
-export function getProfiles({ data, settings }: ServerContext): StandInProfile[] {
+export function getProfiles({ settings }: ServerContext): StandInProfile[] {
   const names = PROFILE_NAMES[settings.version] ?? [];
-  return data.profiles ?? names.map(name => ({ uuid: deriveUuid(name), name }));
+  return names.map(name => ({ uuid: deriveUuid(name), name }));
 }

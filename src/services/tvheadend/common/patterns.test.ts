@@ -3,7 +3,6 @@ import fc from 'fast-check';
 
 import { buildExactPattern, buildSearchPattern, escapePattern, unescapePattern } from './patterns';
 
-
 const anyText = fc.oneof(
   fc.string(),
   fc.string({ unit: 'grapheme' }),
@@ -41,7 +40,8 @@ describe('buildSearchPattern', () => {
         const pattern = new RegExp(buildSearchPattern({ text, scope: 'exactTitle' }), 'u');
 
         expect([pattern.test(text), pattern.test(`${text}x`)]).toEqual([true, false]);
-      }));
+      }),
+    );
   });
 });
 
@@ -50,7 +50,8 @@ describe('escapePattern', () => {
     assertProperty(
       fc.property(anyText, text => {
         expect(escapePattern(text).replace(/\\[\\^$.|?*+()[\]{}]/g, '')).not.toContain('\\');
-      }));
+      }),
+    );
   });
 });
 
@@ -61,7 +62,8 @@ describe('unescapePattern', () => {
         const patterns = [escapePattern(text), `^${escapePattern(text)}$`];
 
         expect(patterns.map(unescapePattern)).toEqual([text, text]);
-      }));
+      }),
+    );
   });
 });
 
@@ -73,6 +75,7 @@ describe('buildExactPattern', () => {
 
         expect(texts.every(text => pattern.test(text))).toBe(true);
         expect(pattern.test(otherText)).toBe(texts.includes(otherText));
-      }));
+      }),
+    );
   });
 });

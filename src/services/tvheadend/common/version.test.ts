@@ -3,7 +3,6 @@ import fc from 'fast-check';
 
 import { formatVersion, isAtLeast, parseVersion } from './version';
 
-
 describe('parseVersion', () => {
   it.each([
     ['4.3-3337~g7cb93e47a', { major: 4, minor: 3 }],
@@ -32,14 +31,16 @@ describe('parseVersion', () => {
         (expected, separator, suffix) => {
           expect(parseVersion(formatVersion(expected) + separator + suffix)).toEqual(expected);
         },
-      ));
+      ),
+    );
   });
 
   it('never throws', () => {
     assertProperty(
       fc.property(fc.string({ unit: 'binary' }), text => {
         expect(() => parseVersion(text)).not.toThrow();
-      }));
+      }),
+    );
   });
 });
 

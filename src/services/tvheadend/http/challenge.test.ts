@@ -3,7 +3,6 @@ import fc from 'fast-check';
 
 import { parseChallenge } from './challenge';
 
-
 function quoteValue(value: string): string {
   return `"${value.replace(/["\\]/g, '\\$&')}"`;
 }
@@ -59,7 +58,8 @@ describe('parseChallenge', () => {
         const parameters = names.map(name => `${name}=${quoteValue(expected[name])}`);
 
         expect(parseChallenge(`Digest ${parameters.join(', ')}`)).toMatchObject({ ...expected });
-      }));
+      }),
+    );
   });
 
   it('never throws', () => {
@@ -71,6 +71,7 @@ describe('parseChallenge', () => {
     assertProperty(
       fc.property(fc.array(fragment), fragments => {
         expect(() => parseChallenge(fragments.join(''))).not.toThrow();
-      }));
+      }),
+    );
   });
 });
