@@ -70,7 +70,7 @@ describe('stream profiles', () => {
 
   it('has no picker on 3.x', async () => {
     const { runtime } = await renderPlaySheet({}, { version: '3.4' });
-    await waitForState(runtime, state => state.playTargets.profiles.fetchTime !== undefined);
+    await waitForState(runtime, state => state.streamProfiles.fetchTime !== undefined);
 
     expect(screen.queryByText('Stream profile')).not.toBeOnTheScreen();
   });
