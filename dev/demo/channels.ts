@@ -1,6 +1,6 @@
+import { deriveUuid } from '@test/standInServer/builders';
 import type { StandInChannel, StandInTag } from '@test/standInServer/types';
 
-import { deriveUuid } from './identifiers';
 import { getClipPath, getImageUrl } from './mediaFiles';
 import type { DailySchedule } from './schedules/dailySchedule';
 import { MAIN_SCHEDULES } from './schedules/mainChannels';

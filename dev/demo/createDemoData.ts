@@ -13,7 +13,10 @@ import {
 } from './reception';
 import { createDemoRecordings, createDemoSeriesRules } from './recordings';
 
-/** The schedules follow the local time of day, and the same `now` gives the same guide. */
+/**
+ * The schedules follow the local time of day, and the same `now` gives the same guide. Each uuid
+ * derives from a name, so that favourites and history survive a restart of the demo.
+ */
 export function createDemoData(now: Date): StandInData {
   const nowSeconds = getUnixTime(now);
   const events = createDemoEvents(now);

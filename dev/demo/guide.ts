@@ -1,9 +1,9 @@
+import { deriveUuid } from '@test/standInServer/builders';
 import { addDays, addHours, getUnixTime, parse } from 'date-fns';
 
 import type { StandInEvent, StandInProgramme } from '@test/standInServer/types';
 
 import { DEMO_CHANNELS, type DemoChannel } from './channels';
-import { deriveUuid } from './identifiers';
 import { getImageUrl } from './mediaFiles';
 import { GENRE_CODES, type DemoProgramme } from './programmes/types';
 

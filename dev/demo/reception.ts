@@ -1,4 +1,4 @@
-import { createInput, createMux, createSubscription } from '@test/standInServer/builders';
+import {createInput, createMux, createSubscription, deriveUuid} from '@test/standInServer/builders';
 import type {
   StandInInput,
   StandInMux,
@@ -6,7 +6,6 @@ import type {
   StandInSubscription,
 } from '@test/standInServer/types';
 
-import { deriveUuid } from './identifiers';
 import { getClipPath } from './mediaFiles';
 
 const MAX_RELATIVE_SIGNAL = 65_535;

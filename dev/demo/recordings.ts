@@ -1,6 +1,6 @@
+import { deriveUuid } from '@test/standInServer/builders';
 import type { StandInEvent, StandInRecording, StandInSeriesRule } from '@test/standInServer/types';
 
-import { deriveUuid } from './identifiers';
 import { getClipPath } from './mediaFiles';
 
 const BYTES_PER_SECOND = 590_000;

@@ -1,5 +1,6 @@
+import { deriveUuid } from '@test/standInServer/builders';
+
 import type { DemoServerSetup } from '../demoSetup';
-import { deriveUuid } from './identifiers';
 
 /** The demo server as the app has saved it after some days of use. */
 export const DEMO_SERVER: Omit<DemoServerSetup, 'port'> = {

@@ -6,7 +6,7 @@ import { defineScenario } from './support/defineScenario';
 import { lengthenNames, LONG_SUFFIX } from './support/lengthenNames';
 
 /** Stops the page's timers, so that the controls and a transient state stay on screen. */
-async function holdState(page: Page): Promise<void> {
+async function stopLongTimers(page: Page): Promise<void> {
   await page.evaluate(() => {
     const setTimer = window.setTimeout;
     Object.assign(window, {
@@ -17,7 +17,7 @@ async function holdState(page: Page): Promise<void> {
 }
 
 async function showChannel(page: Page, name: string): Promise<void> {
-  await holdState(page);
+  await stopLongTimers(page);
   await playChannel(page, name);
   await waitForVideo(page);
 }
@@ -105,7 +105,7 @@ defineScenario('resume prompt', {}, async ({ page }) => {
 });
 
 defineScenario('recording', {}, async ({ page }) => {
-  await holdState(page);
+  await stopLongTimers(page);
   await playRecording(page, 'Harbour Street');
   await clickButton(page, 'Resume from 42:00');
   await waitForVideo(page);
@@ -130,7 +130,7 @@ defineScenario('white picture', {}, async ({ page }) => {
 });
 
 defineScenario('mux', {}, async ({ page }) => {
-  await holdState(page);
+  await stopLongTimers(page);
   await page.getByRole('tab', { name: 'Status' }).click();
   await clickButton(page, 'Muxes');
   await page.getByRole('button', { name: /346 MHz/ }).click();

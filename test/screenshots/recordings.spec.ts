@@ -9,12 +9,12 @@ import { searchFor } from './support/searchSteps';
 
 const RECORDINGS_PATH = '/api/dvr/entry/grid';
 
-function press(page: Page, name: string | RegExp): Promise<void> {
+function pressFirstButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).first().click();
 }
 
 async function pressForDialog(page: Page, name: string | RegExp): Promise<void> {
-  await press(page, name);
+  await pressFirstButton(page, name);
   await page.getByRole('dialog').waitFor();
 }
 
@@ -34,19 +34,19 @@ async function openMenu(page: Page, segment: string, title: string): Promise<voi
 
 async function openDetail(page: Page, segment: string, title: string): Promise<void> {
   await openMenu(page, segment, title);
-  await press(page, 'Details');
+  await pressFirstButton(page, 'Details');
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor({ state: 'hidden' });
 }
 
 async function filterBy(page: Page, text: string): Promise<void> {
   await openSegment(page, 'Finished');
-  await press(page, 'Filter recordings');
+  await pressFirstButton(page, 'Filter recordings');
   await page.getByRole('searchbox', { name: 'Title or channel' }).fill(text);
 }
 
 async function openEvent(page: Page, title: string): Promise<void> {
   await searchFor(page, title);
-  await press(page, new RegExp(`^${title}.* · `));
+  await pressFirstButton(page, new RegExp(`^${title}.* · `));
 }
 
 for (const segment of ['Upcoming', 'Finished', 'Failed']) {
@@ -61,7 +61,7 @@ for (const segment of ['Upcoming', 'Finished', 'Failed']) {
 
 defineScenario('series rules', {}, async ({ page }) => {
   await openSegment(page, 'Upcoming');
-  await press(page, 'Series recordings');
+  await pressFirstButton(page, 'Series recordings');
 });
 
 defineScenario('grouping menu', {}, async ({ page }) => {
@@ -71,9 +71,9 @@ defineScenario('grouping menu', {}, async ({ page }) => {
 
 defineScenario('by series', {}, async ({ page }) => {
   await openSegment(page, 'Finished');
-  await press(page, 'Group recordings');
+  await pressFirstButton(page, 'Group recordings');
   await page.getByRole('radio', { name: 'By series' }).click();
-  await press(page, 'Harbour Street, 3 recordings');
+  await pressFirstButton(page, 'Harbour Street, 3 recordings');
 });
 
 defineScenario('filtered', {}, ({ page }) => filterBy(page, 'harbour'));
@@ -143,7 +143,7 @@ defineScenario('stop dialog', {}, async ({ page }) => {
 
 defineScenario('delete series dialog', {}, async ({ page }) => {
   await openSegment(page, 'Upcoming');
-  await press(page, 'Series recordings');
+  await pressFirstButton(page, 'Series recordings');
   await pressForDialog(page, 'Delete series Harbour Street');
 });
 
@@ -161,7 +161,7 @@ defineScenario(
   'duration dialog',
   { selectData: () => ({ channels: [createChannel({ name: 'Arena Events' })] }) },
   async ({ page }) => {
-    await press(page, /^1\s+Arena Events/);
+    await pressFirstButton(page, /^1\s+Arena Events/);
     await pressForDialog(page, 'Record now');
   },
 );
@@ -200,7 +200,7 @@ defineScenario('detail failed with file', {}, ({ page }) =>
 defineScenario('detail gone', {}, async ({ page, server }) => {
   await openDetail(page, 'Upcoming', 'The Keeper’s Light');
   server.state.recordings = [];
-  await press(page, 'Stop recording');
+  await pressFirstButton(page, 'Stop recording');
   await page.getByRole('dialog').getByRole('button', { name: 'Stop recording' }).click();
   await page.getByText('This recording is gone').waitFor();
   await page.getByText('This recording has changed').waitFor({ state: 'hidden' });
@@ -216,7 +216,7 @@ defineScenario('detail offline', {}, async ({ page, server }) => {
 
 defineScenario('long names in series rules', { selectData: lengthenNames }, async ({ page }) => {
   await openSegment(page, 'Upcoming');
-  await press(page, 'Series recordings');
+  await pressFirstButton(page, 'Series recordings');
 });
 
 defineScenario('long names in menu', { selectData: lengthenNames }, ({ page }) =>

@@ -2,15 +2,13 @@ import { TEST_LOGINS, WRONG_PASSWORD } from '@dev/credentials';
 import type { Page } from '@playwright/test';
 
 import { defineScenario } from './support/defineScenario';
+import { pressButton } from './support/pressButton';
 
 const FRESH_INSTALL = { isFreshInstall: true };
 
-function press(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function fillForm(page: Page, { host, port }: { host: string; port: number }): Promise<void> {
-  await press(page, 'Add your TV server');
+  await pressButton(page, 'Add your TV server');
   await page.getByLabel('Name', { exact: true }).fill('Living room');
   await page.getByLabel('Host').fill(`${host}:${port}`);
   await page.getByLabel('Username').fill(TEST_LOGINS.viewer.username);
@@ -22,12 +20,12 @@ defineScenario('welcome', FRESH_INSTALL, ({ page }) =>
 );
 
 defineScenario('list', {}, async ({ page }) => {
-  await press(page, /Connected. Switch server/);
+  await pressButton(page, /Connected. Switch server/);
   await page.getByText('Active').waitFor();
 });
 
 defineScenario('swiped row', {}, async ({ page }) => {
-  await press(page, /Connected. Switch server/);
+  await pressButton(page, /Connected. Switch server/);
   await page.getByText('Active').waitFor();
   // A touch, because a mouse drag ends in a click that opens the server.
   const session = await page.context().newCDPSession(page);
@@ -39,17 +37,17 @@ defineScenario('swiped row', {}, async ({ page }) => {
 });
 
 defineScenario('long name', {}, async ({ page }) => {
-  await press(page, /Connected. Switch server/);
-  await press(page, 'Options for Living room');
+  await pressButton(page, /Connected. Switch server/);
+  await pressButton(page, 'Options for Living room');
   await page.getByRole('dialog').getByRole('button', { name: 'Edit' }).click();
   await page.getByLabel('Name', { exact: true }).fill('Grandmother’s cottage by the lighthouse');
-  await press(page, 'Save');
+  await pressButton(page, 'Save');
   await page.getByRole('button', { name: /^Grandmother/ }).waitFor();
 });
 
 defineScenario('delete', {}, async ({ page }) => {
-  await press(page, /Switch server/);
-  await press(page, 'Options for Living room');
+  await pressButton(page, /Switch server/);
+  await pressButton(page, 'Options for Living room');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await page.getByText('Delete “Living room”?').waitFor();
 });
@@ -59,23 +57,23 @@ defineScenario(
   { ...FRESH_INSTALL, isRunPerSize: true },
   async ({ page, serverAddress }) => {
     await fillForm(page, serverAddress);
-    await press(page, 'Test');
+    await pressButton(page, 'Test');
     await page.getByText('Connected').waitFor();
   },
 );
 
 defineScenario('form advanced', FRESH_INSTALL, async ({ page, serverAddress }) => {
   await fillForm(page, serverAddress);
-  await press(page, 'Test');
-  await press(page, 'Advanced');
+  await pressButton(page, 'Test');
+  await pressButton(page, 'Advanced');
   await page.getByRole('button', { name: 'matroska', exact: true }).scrollIntoViewIfNeeded();
 });
 
 defineScenario('form invalid', FRESH_INSTALL, async ({ page }) => {
-  await press(page, 'Add your TV server');
+  await pressButton(page, 'Add your TV server');
   await page.getByLabel('Host').fill('my tv');
   await page.getByLabel('Port').fill('99999');
-  await press(page, 'Save');
+  await pressButton(page, 'Save');
   await page.getByText('Enter a name.').waitFor();
 });
 
@@ -84,7 +82,7 @@ defineScenario(
   { ...FRESH_INSTALL, settings: { version: '3.0' } },
   async ({ page, serverAddress }) => {
     await fillForm(page, serverAddress);
-    await press(page, 'Test');
+    await pressButton(page, 'Test');
     await page.getByText('Server version not supported').waitFor();
   },
 );
@@ -94,7 +92,7 @@ defineScenario(
   { ...FRESH_INSTALL, settings: { isOff: true } },
   async ({ page, serverAddress }) => {
     await fillForm(page, serverAddress);
-    await press(page, 'Save');
+    await pressButton(page, 'Save');
     await page.getByText('Save without a connection?').waitFor();
   },
 );

@@ -3,12 +3,10 @@ import type { Page } from '@playwright/test';
 import { MEDIA_CENTRE_LOGIN } from '@dev/credentials';
 
 import { defineScenario } from './support/defineScenario';
+import { pressButton } from './support/pressButton';
 
 const WIDE_MIN_WIDTH = 1000;
 
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openSettings(page: Page): Promise<void> {
   await page.getByLabel('Settings', { exact: true }).click();
