@@ -9,6 +9,7 @@ import {
   TABLET_WINDOW,
   typeText,
 } from '@test/support/renderApp';
+import { setClock } from '@test/support/setClock';
 import { startTestServer } from '@test/support/startTestServer';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -83,7 +84,9 @@ it('mounts a bounded number of rows for 5,000 recordings', async () => {
 });
 
 it('does not render a row again after a refresh without changes', async () => {
-  const { runtime } = await openFinished([harbourStreet]);
+  // Every row renders again at midnight.
+  setClock(new Date(2027, 0, 11, 14, 37));
+  const { runtime } = await openFinished([createRecording({ title: 'Harbour Street' })]);
   const { props } = await screen.findByText('Harbour Street');
 
   pullToRefresh();
