@@ -1,12 +1,10 @@
 import { DEFAULT_SERVER_PREFERENCES } from '@/models/settings';
 import type { AppServices } from '@/services/AppServices';
 
-import {ANONYMOUS_LOGIN, TEST_LOGINS} from './credentials';
+import { ANONYMOUS_LOGIN, TEST_LOGINS } from './credentials';
 import type { DemoServerSetup, DemoSetup } from './demoSetup';
 
 type Storage = Pick<AppServices, 'database' | 'secrets'>;
-
-
 
 /** Saves the server and the media centre of `setup`, which are reached at `host`. */
 export async function saveDemoSetup(

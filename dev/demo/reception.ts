@@ -1,4 +1,9 @@
-import {createInput, createMux, createSubscription, deriveUuid} from '@test/standInServer/builders';
+import {
+  createInput,
+  createMux,
+  createSubscription,
+  deriveUuid,
+} from '@test/standInServer/builders';
 import type {
   StandInInput,
   StandInMux,

@@ -6,7 +6,6 @@ import { pressButton } from './support/pressButton';
 
 const FRESH_INSTALL = { isFreshInstall: true };
 
-
 async function fillForm(page: Page, { host, port }: { host: string; port: number }): Promise<void> {
   await pressButton(page, 'Add your TV server');
   await page.getByLabel('Name', { exact: true }).fill('Living room');

@@ -7,7 +7,6 @@ import { pressButton } from './support/pressButton';
 
 const WIDE_MIN_WIDTH = 1000;
 
-
 async function openSettings(page: Page): Promise<void> {
   await page.getByLabel('Settings', { exact: true }).click();
   await page.getByRole('heading', { name: 'Settings' }).waitFor();
