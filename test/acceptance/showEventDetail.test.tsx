@@ -98,7 +98,7 @@ describe('Record', () => {
   it('marks the search result as scheduled', async () => {
     await openEventDetail();
     await press('Record');
-    await screen.findByRole('button', { name: 'Scheduled' });
+    await screen.findByRole('button', { name: 'Cancel recording' });
 
     await press('Back');
 

@@ -33,8 +33,10 @@ export function RecordingControlButton({
     leading: <Dot />,
   };
   if (recording?.status === 'scheduled') {
+    // A small button stands in a row that has no badge, so it shows the state instead.
     content = {
-      title: t('common:scheduled'),
+      title: t(appearance.isSmall ? 'common:scheduled' : 'cancel.shortAction'),
+      label: appearance.isSmall ? undefined : t('cancel.action'),
       leading: <Icon name="clock" size={16} color="record" />,
     };
   } else if (recording) {
