@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyCachedList } from '@/components/EmptyCachedList';
 import { EmptyState } from '@/components/EmptyState';
-import { FailureState } from '@/components/FailureState';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectMuxList } from '@/store/muxes/selectors';
@@ -15,36 +15,21 @@ interface EmptyMuxListProps {
 }
 
 export function EmptyMuxList({ onClearSearch, onRefresh }: EmptyMuxListProps): ReactNode {
-  const { t } = useTranslation(['muxes', 'common']);
-  const { items, fetchTime, isRefreshing, failure } = useAppSelector(selectMuxList);
-  if (fetchTime === undefined) {
-    return failure ? (
-      <FailureState failure={failure} isRetrying={isRefreshing} onRetry={onRefresh} />
-    ) : (
-      <SkeletonRows rowHeight={68} leadingSize={NETWORK_TILE_SIZE} />
-    );
-  }
-  if (items.length > 0) {
-    return (
+  const { t } = useTranslation('muxes');
+  const list = useAppSelector(selectMuxList);
+  return (
+    <EmptyCachedList
+      list={list}
+      skeleton={<SkeletonRows rowHeight={68} leadingSize={NETWORK_TILE_SIZE} />}
+      noItems={{ icon: 'radio-tower', title: t('empty.title'), message: t('empty.message') }}
+      onRefresh={onRefresh}
+    >
       <EmptyState
         icon="search-x"
         title={t('noMatch.title')}
         message={t('noMatch.message')}
         action={{ title: t('noMatch.clear'), onPress: onClearSearch }}
       />
-    );
-  }
-  return (
-    <EmptyState
-      icon="radio-tower"
-      title={t('empty.title')}
-      message={t('empty.message')}
-      action={{
-        title: t('common:refresh'),
-        icon: 'rotate-cw',
-        isPending: isRefreshing,
-        onPress: onRefresh,
-      }}
-    />
+    </EmptyCachedList>
   );
 }
