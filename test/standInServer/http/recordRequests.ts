@@ -21,7 +21,7 @@ export interface RecordedRequest {
   params: Params;
   headers: IncomingHttpHeaders;
   /** Absent until a response is sent. */
-  status?: number;
+  readonly status?: number;
   /** Present when the credentials or the ticket were valid. */
   username?: string;
   /** From the parsed request to the last byte, including gzip and `delayMs`. */
@@ -56,10 +56,13 @@ export function recordRequests({ requests, settings }: ServerContext): RequestHa
       url,
       params: parseParams(request),
       headers: { ...request.headers },
+      // A getter, because a client can receive the response before the `close` event.
+      get status() {
+        return response.headersSent ? response.statusCode : undefined;
+      },
     };
     response.once('close', () => {
       recordedRequest.processingMs = performance.now() - startMs;
-      recordedRequest.status = response.headersSent ? response.statusCode : undefined;
     });
     response.locals.recordedRequest = recordedRequest;
     requests.push(recordedRequest);
