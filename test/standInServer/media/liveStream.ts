@@ -5,7 +5,6 @@ import type { Response } from 'express';
 
 import { createSubscription } from '../builders';
 import { getServerSeconds } from '../context';
-import { getRecordedRequest } from '../http/recordRequests';
 import { requireValue, type Call } from '../http/route';
 import { emitLogLine, emitNotification } from '../model/notifications';
 import type { StandInChannel, StandInSubscription } from '../types';
@@ -84,7 +83,6 @@ function sendLiveStream(call: Call, source: StreamSource): void {
   }
   const clipLoop = new ClipLoop(source.clipPath ?? DEFAULT_CLIP_PATH);
   response.writeHead(200, { 'Content-Type': source.contentType, Connection: 'Close' });
-  getRecordedRequest(response).status = 200;
   if (request.method === 'HEAD') {
     response.end();
     return;
